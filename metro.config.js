@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('@react-native/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// inlineRem defaults to 14; the spacing scale assumes 16.
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  inlineRem: 16,
+});
