@@ -1,0 +1,20 @@
+import type {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  TileMode,
+} from '@shopify/react-native-skia';
+
+// Importing one of Skia's enums at run time loads its native module, so the values are declared
+// here. Each annotation makes the compiler check the number against the library.
+
+export const ALPHA_TYPE_UNPREMUL: AlphaType.Unpremul = 3;
+export const COLOR_TYPE_RGBA_8888: ColorType.RGBA_8888 = 4;
+export const FILTER_MODE_NEAREST: FilterMode.Nearest = 0;
+export const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
+export const IMAGE_FORMAT_JPEG: ImageFormat.JPEG = 3;
+export const MIPMAP_MODE_NONE: MipmapMode.None = 0;
+export const MIPMAP_MODE_LINEAR: MipmapMode.Linear = 2;
+export const TILE_MODE_CLAMP: TileMode.Clamp = 0;

@@ -1,0 +1,86 @@
+import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
+import type { StoragePath } from '@/services/FileStorage';
+import type { PixelSize } from '@/services/ImageResizer';
+import type { Services } from '@/services/Services';
+import type { SkiaApi } from '@/services/SkiaApi';
+import { IMAGE_FORMAT_JPEG } from './skiaEnums';
+
+export type ImagingServices = Pick<Services, 'fileStorage' | 'skia'>;
+
+export interface JpegRequest extends PixelSize {
+  destination: StoragePath;
+  /** 0 to 100. */
+  quality: number;
+}
+
+const READ_TIMEOUT_MS = 30_000;
+
+/** Loads the image at `path`, upright, for the duration of `operation`. */
+export async function withImage<Result>(
+  services: ImagingServices,
+  path: StoragePath,
+  operation: (image: SkImage) => Result | Promise<Result>,
+): Promise<Result> {
+  const data = await readData(services, path);
+  const image = services.skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new Error(`Skia cannot decode ${path}.`);
+  try {
+    return await operation(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Runs `draw` on a white CPU surface. The caller disposes the result. */
+export function drawOnWhite(
+  skia: SkiaApi,
+  { widthPx, heightPx }: PixelSize,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
+  const surface = skia.Surface.Make(widthPx, heightPx);
+  if (!surface) throw new Error(`Skia cannot allocate a ${widthPx} x ${heightPx} surface.`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(skia.Color('white'));
+    draw(canvas);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** Runs `draw` on a white CPU surface and writes it as an RGB JPEG. A failure leaves no file. */
+export async function drawToJpeg(
+  { fileStorage, skia }: ImagingServices,
+  { destination, quality, ...size }: JpegRequest,
+  draw: (canvas: SkCanvas) => void,
+): Promise<PixelSize> {
+  const image = drawOnWhite(skia, size, draw);
+  try {
+    await fileStorage.writeBase64(destination, image.encodeToBase64(IMAGE_FORMAT_JPEG, quality));
+    return size;
+  } catch (error) {
+    await fileStorage.deleteFile(destination);
+    throw error;
+  } finally {
+    image.dispose();
+  }
+}
+
+/** On Android, `Data.fromURI` never settles for a file that it cannot open. */
+async function readData(
+  { fileStorage, skia }: ImagingServices,
+  path: StoragePath,
+): Promise<SkData> {
+  if (!(await fileStorage.exists(path))) throw new Error(`The image ${path} does not exist.`);
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Reading ${path} timed out after ${READ_TIMEOUT_MS} ms.`)),
+      READ_TIMEOUT_MS,
+    );
+    skia.Data.fromURI(fileStorage.getUri(path))
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
