@@ -40,6 +40,8 @@ const TextAssetSchema = v.object({
   ...commonEntries,
   kind: v.literal('noteRender'),
   mime: v.literal('text/plain'),
+  /** A title that the user typed, printed above the text. */
+  heading: v.optional(v.string()),
 });
 
 export const AssetSchema = v.variant('mime', [ImageAssetSchema, PdfAssetSchema, TextAssetSchema]);

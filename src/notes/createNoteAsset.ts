@@ -1,0 +1,30 @@
+import { writeText } from '@/core/fileBytes';
+import { createId } from '@/core/ids';
+import { createFilePath } from '@/core/paths';
+import type { TextAsset } from '@/printing/asset';
+import type { Services } from '@/services/Services';
+import { getHeading, getTitle, type NoteContent } from './note';
+
+/** Copies the text to a file of the job's own, which later edits and deletion leave as printed. */
+export async function createNoteAsset(
+  { clock, fileStorage }: Pick<Services, 'clock' | 'fileStorage'>,
+  content: NoteContent,
+): Promise<TextAsset> {
+  const uri = createFilePath('assets', 'txt');
+  try {
+    await writeText(fileStorage, uri, content.body);
+  } catch (error) {
+    await fileStorage.deleteFile(uri);
+    throw error;
+  }
+  return {
+    id: createId(),
+    kind: 'noteRender',
+    mime: 'text/plain',
+    name: getTitle(content),
+    heading: getHeading(content),
+    uri,
+    pageCount: 1,
+    createdAt: clock.getTime().toISOString(),
+  };
+}

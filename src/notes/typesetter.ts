@@ -1,0 +1,71 @@
+import type { SkParagraph, SkParagraphBuilder, SkTextStyle } from '@shopify/react-native-skia';
+import {
+  FONT_WEIGHT_BOLD,
+  FONT_WEIGHT_NORMAL,
+  TEXT_ALIGN_START,
+  TEXT_DIRECTION_LTR,
+  TEXT_DIRECTION_RTL,
+} from '@/imaging/skiaEnums';
+import type { Services } from '@/services/Services';
+import { getLineHeightPt, type TextFormat, type TextRun } from './notePage';
+
+export type TextServices = Pick<Services, 'skia' | 'fontProvider' | 'locale'>;
+
+/** Lays out `run`, passes the paragraph to `read`, and disposes it. */
+export type Typesetter = <Result>(run: TextRun, read: (paragraph: SkParagraph) => Result) => Result;
+
+/** Measuring and drawing both use a typesetter, so they break lines at the same characters. */
+export function createTypesetter(services: TextServices, widthPt: number): Typesetter {
+  // A builder owns the font fallback cache, so each is reused. The native one has no `dispose`.
+  const builders = new Map<string, SkParagraphBuilder>();
+
+  return ({ text, format, indentPt }, read) => {
+    const key = `${format.fontSizePt} ${format.isBold} ${format.direction}`;
+    const builder = builders.get(key) ?? createBuilder(services, format);
+    builders.set(key, builder);
+
+    builder.reset();
+    if (indentPt > 0) builder.addPlaceholder(indentPt, 1);
+    const paragraph = builder.addText(text).build();
+    try {
+      paragraph.layout(widthPt);
+      return read(paragraph);
+    } finally {
+      paragraph.dispose();
+    }
+  };
+}
+
+function createBuilder(services: TextServices, format: TextFormat): SkParagraphBuilder {
+  const { skia, fontProvider, locale } = services;
+  const font = { fontFamilies: listFontFamilies(services), fontSize: format.fontSizePt };
+  const textStyle: SkTextStyle = {
+    ...font,
+    color: skia.Color('black'),
+    fontStyle: { weight: format.isBold ? FONT_WEIGHT_BOLD : FONT_WEIGHT_NORMAL },
+    locale,
+  };
+  return skia.ParagraphBuilder.Make(
+    {
+      textStyle,
+      textAlign: TEXT_ALIGN_START,
+      textDirection: format.direction === 'rtl' ? TEXT_DIRECTION_RTL : TEXT_DIRECTION_LTR,
+      strutStyle: {
+        ...font,
+        strutEnabled: true,
+        forceStrutHeight: true,
+        halfLeading: true,
+        heightMultiplier: getLineHeightPt(format) / format.fontSizePt,
+      },
+    },
+    fontProvider,
+  );
+}
+
+/** The system falls back to a font for each script. A provider does so only among named families. */
+function listFontFamilies({ fontProvider }: TextServices): string[] {
+  if (!fontProvider) return ['sans-serif'];
+  return Array.from({ length: fontProvider.countFamilies() }, (_, index) =>
+    fontProvider.getFamilyName(index),
+  );
+}
