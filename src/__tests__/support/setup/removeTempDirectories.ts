@@ -1,0 +1,3 @@
+import { removeTempDirectories } from '../../../../dev/node/tempDirectories';
+
+afterAll(removeTempDirectories);

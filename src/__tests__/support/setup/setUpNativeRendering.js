@@ -1,0 +1,36 @@
+const { inflateSync } = require('node:zlib');
+const { Platform } = require('react-native');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('react-native-reanimated').setUpTests();
+
+// NativeWind skips component registration when NODE_ENV is "test".
+require('react-native-css-interop/dist/runtime/components');
+const { warnings } = require('react-native-css-interop/dist/runtime/native/globals');
+const { injectData } = require('react-native-css-interop/dist/runtime/native/styles');
+
+const compressedStyles = Buffer.from(process.env[`NATIVE_STYLES_${Platform.OS}`], 'base64');
+const compiledStyles = JSON.parse(inflateSync(compressedStyles).toString());
+injectData(compiledStyles);
+
+const reportedClassNames = new Set(['']);
+
+/** Returns the rendered classes that are misspelled or that work only in a browser. */
+function findUnsupportedClassNames() {
+  return [...global.__css_interop.styles.keys()].filter(
+    className =>
+      !reportedClassNames.has(className) &&
+      (warnings.has(className) || !compiledStyles.rules?.[className]),
+  );
+}
+
+afterEach(() => {
+  const classNames = findUnsupportedClassNames();
+  classNames.forEach(className => reportedClassNames.add(className));
+  if (classNames.length > 0) {
+    throw new Error(`Classes without a native style on ${Platform.OS}: ${classNames.join(', ')}`);
+  }
+});
