@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+const VARIANT_CLASSES = {
+  caption: 'text-caption',
+  footnote: 'text-footnote',
+  body: 'text-body',
+  headline: 'text-headline font-semibold',
+  title: 'text-title font-semibold',
+  heading: 'text-heading font-bold tracking-tight',
+  display: 'text-display font-bold tracking-tight',
+};
+
+const TONE_CLASSES = {
+  foreground: 'text-foreground',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  cyan: 'text-cyan',
+  magenta: 'text-magenta',
+  yellow: 'text-yellow',
+  success: 'text-success',
+  error: 'text-error',
+  white: 'text-white',
+};
+
+/** A colour for text and icons. */
+export type Tone = keyof typeof TONE_CLASSES;
+
+/** The layouts hold up to this font scale. */
+export const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  tone?: Tone;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'foreground',
+  className = '',
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+    />
+  );
+}

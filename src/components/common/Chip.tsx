@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useServices } from '@/services/ServicesContext';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One choice in a row of exclusive choices. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  const { haptics } = useServices();
+  const colorClasses = isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-card';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => {
+        haptics.playEffect('selection');
+        onPress();
+      }}
+      className="min-h-11 justify-center"
+    >
+      <View className={`min-w-11 items-center rounded-full border px-3.5 py-2 ${colorClasses}`}>
+        <AppText variant="footnote" tone={isSelected ? 'accent' : 'muted'} className="font-medium">
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { Card } from '../common/Card';
+import { FadeInView } from './FadeInView';
+
+const EDGE_MARGIN = 16;
+
+interface DialogFrameProps {
+  /** Announced to screen readers. */
+  label: string;
+  /** Called for Android's Back button and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  /** A sheet sits at the bottom, and a tap outside dismisses it. */
+  isSheet?: boolean;
+  children: ReactNode;
+}
+
+export function DialogFrame({
+  label,
+  onDismiss,
+  isSheet = false,
+  children,
+}: DialogFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useAndroidBack(onDismiss);
+  useAnnouncement(label);
+  return (
+    <FadeInView style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onDismiss}>
+      <Pressable
+        accessible={false}
+        className="absolute inset-0 bg-black/50"
+        onPress={isSheet ? onDismiss : undefined}
+      />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
+        <View
+          pointerEvents="box-none"
+          className={`flex-1 items-center ${isSheet ? 'justify-end px-3' : 'justify-center px-6'}`}
+          style={{
+            paddingTop: Math.max(insets.top, EDGE_MARGIN),
+            paddingBottom: Math.max(insets.bottom, EDGE_MARGIN),
+          }}
+        >
+          <Card
+            role="dialog"
+            aria-label={label}
+            className={`w-full shrink ${isSheet ? 'max-w-md' : 'max-w-[340px]'}`}
+          >
+            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          </Card>
+        </View>
+      </KeyboardAvoidingView>
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

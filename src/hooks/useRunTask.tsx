@@ -1,0 +1,35 @@
+import { useCallback } from 'react';
+import { createStore } from 'zustand';
+import { useOpenOverlay } from '@/components/overlay/OverlayProvider';
+import { ProgressDialog } from '@/components/overlay/ProgressDialog';
+import type { Progress, Task } from '@/core/task';
+
+/** Runs `work` behind a progress dialog. Rejects with TaskCancelledError if the user cancels. */
+export type RunTask = <Result>(
+  title: string,
+  work: (task: Task) => Promise<Result>,
+) => Promise<Result>;
+
+export function useRunTask(): RunTask {
+  const openOverlay = useOpenOverlay();
+  return useCallback<RunTask>(
+    async (title, work) => {
+      const controller = new AbortController();
+      const progressStore = createStore<Progress>(() => ({ label: 'Starting…', fraction: 0 }));
+      const cancelTask = (): void => {
+        controller.abort();
+        progressStore.setState({ label: 'Cancelling…' });
+      };
+      const result = work({ signal: controller.signal, reportProgress: progressStore.setState });
+      await openOverlay<void>(close => {
+        result.then(
+          () => close(),
+          () => close(),
+        );
+        return <ProgressDialog title={title} progressStore={progressStore} onCancel={cancelTask} />;
+      });
+      return result;
+    },
+    [openOverlay],
+  );
+}

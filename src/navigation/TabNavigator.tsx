@@ -1,0 +1,14 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '@/screens/HomeScreen';
+import type { TabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}
