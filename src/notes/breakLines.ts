@@ -13,7 +13,8 @@ interface MeasuredLine {
   widthPt: number;
 }
 
-const TAB_WIDTH_EM = 4;
+/** Fits a word of eight letters, as the tab stops of a text editor do. */
+const TAB_WIDTH_EM = 5;
 
 /** The most UTF-16 code units in one Skia call, which blocks the JavaScript thread. */
 const WINDOW_LENGTH = 2_000;

@@ -38,9 +38,9 @@ export function createTypesetter(services: TextServices, widthPt: number): Types
 
 function createBuilder(services: TextServices, format: TextFormat): SkParagraphBuilder {
   const { skia, fontProvider, locale } = services;
-  const font = { fontFamilies: listFontFamilies(services), fontSize: format.fontSizePt };
+  // No family is named, so Skia takes the system's sans-serif font and falls back for each script.
   const textStyle: SkTextStyle = {
-    ...font,
+    fontSize: format.fontSizePt,
     color: skia.Color('black'),
     fontStyle: { weight: format.isBold ? FONT_WEIGHT_BOLD : FONT_WEIGHT_NORMAL },
     locale,
@@ -51,7 +51,7 @@ function createBuilder(services: TextServices, format: TextFormat): SkParagraphB
       textAlign: TEXT_ALIGN_START,
       textDirection: format.direction === 'rtl' ? TEXT_DIRECTION_RTL : TEXT_DIRECTION_LTR,
       strutStyle: {
-        ...font,
+        fontSize: format.fontSizePt,
         strutEnabled: true,
         forceStrutHeight: true,
         halfLeading: true,
@@ -59,13 +59,5 @@ function createBuilder(services: TextServices, format: TextFormat): SkParagraphB
       },
     },
     fontProvider,
-  );
-}
-
-/** The system falls back to a font for each script. A provider does so only among named families. */
-function listFontFamilies({ fontProvider }: TextServices): string[] {
-  if (!fontProvider) return ['sans-serif'];
-  return Array.from({ length: fontProvider.countFamilies() }, (_, index) =>
-    fontProvider.getFamilyName(index),
   );
 }
