@@ -1,5 +1,5 @@
 import type { Rotation, Size } from '@/core/geometry';
-import type { NotePage } from '@/notes/paginateNote';
+import type { NotePage } from '@/notes/notePage';
 import type { Asset } from './asset';
 import type { PrintOptions } from './printOptions';
 
