@@ -1,0 +1,66 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { Rect, Size } from '@/core/geometry';
+import type { PixelSize } from '@/services/ImageResizer';
+import type { SkiaApi } from '@/services/SkiaApi';
+import {
+  ALPHA_TYPE_UNPREMUL,
+  COLOR_TYPE_RGBA_8888,
+  FILTER_MODE_LINEAR,
+  MIPMAP_MODE_LINEAR,
+} from './skiaEnums';
+import { drawOnWhite } from './skiaImages';
+
+/** Four bytes a pixel, row by row. */
+export interface RgbaImage extends Size {
+  data: Uint8Array;
+}
+
+export function getImageBounds(image: SkImage): Rect {
+  return { x: 0, y: 0, width: image.width(), height: image.height() };
+}
+
+/** Shrinks `size` to `maxLongEdgePx`, in whole pixels. A smaller size is not enlarged. */
+export function limitLongEdge({ width, height }: Size, maxLongEdgePx: number): PixelSize {
+  const scale = Math.min(1, maxLongEdgePx / Math.max(width, height));
+  return {
+    widthPx: Math.max(1, Math.round(width * scale)),
+    heightPx: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Draws `source`, a rectangle of `image`, at `size`. Mipmaps prevent aliasing. */
+export function drawResampled(
+  canvas: SkCanvas,
+  image: SkImage,
+  source: Rect,
+  size: PixelSize,
+): void {
+  const destination = { x: 0, y: 0, width: size.widthPx, height: size.heightPx };
+  canvas.drawImageRectOptions(image, source, destination, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR);
+}
+
+/** The caller disposes the result. */
+export function resampleImage(
+  skia: SkiaApi,
+  image: SkImage,
+  size: PixelSize,
+  source = getImageBounds(image),
+): SkImage {
+  return drawOnWhite(skia, size, canvas => drawResampled(canvas, image, source, size));
+}
+
+/** Copies `image` into JavaScript at `size`, which must be small. */
+export function readResampledPixels(skia: SkiaApi, image: SkImage, size: PixelSize): RgbaImage {
+  const { widthPx: width, heightPx: height } = size;
+  const smallImage = resampleImage(skia, image, size);
+  const data = smallImage.readPixels(0, 0, {
+    width,
+    height,
+    colorType: COLOR_TYPE_RGBA_8888,
+    alphaType: ALPHA_TYPE_UNPREMUL,
+  });
+  smallImage.dispose();
+  if (!(data instanceof Uint8Array))
+    throw new Error(`Skia cannot read ${width} x ${height} pixels.`);
+  return { width, height, data };
+}
