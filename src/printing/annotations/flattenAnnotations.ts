@@ -1,7 +1,31 @@
-import { PDFDict, PDFName, PDFStream, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+import {
+  AnnotationFlags,
+  PDFDict,
+  PDFName,
+  rotateDegrees,
+  setGraphicsState,
+  translate,
+  type PDFOperator,
+  type PDFPage,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 import { yieldToUi, type Task } from '@/core/task';
-import type { Services } from '@/services/Services';
-import { getBox, getDictionary, getEntry, getName, listItems } from './dictionaryValues';
+import type { TextServices } from '@/notes/typesetter';
+import { hasAnnotationFlag, type Annotation } from './annotation';
+import {
+  findOwner,
+  getBox,
+  getDictionary,
+  getEntry,
+  getName,
+  getNumber,
+  listItems,
+} from './dictionaryValues';
+import { drawField, isStoredAppearanceStale } from './fields/drawField';
+import { drawMarkup } from './markup/drawMarkup';
+import { PageOverlay } from './pageOverlay';
+import { isolateGraphicsState } from './paths';
+import { drawStoredAppearance } from './storedAppearance';
 import { isAnnotationPrinted } from './visibility';
 
 /** What to draw over a page's own content, in the page's default user space. */
@@ -10,27 +34,68 @@ export interface FlattenedAnnotations {
   xObjects: Record<string, PDFRef>;
 }
 
+const OVERLAY_NAME = 'PlatenAnnotations';
+
 /** Removes the page's annotations and returns those that print, or undefined if none does. */
 export async function flattenAnnotations(
-  _services: Pick<Services, 'skia' | 'fontProvider'>,
+  services: TextServices,
   page: PDFPage,
   task: Task,
 ): Promise<FlattenedAnnotations | undefined> {
-  const flattened: FlattenedAnnotations = { operators: '', xObjects: {} };
-  for (const [index, item] of listItems(getEntry(page.node, 'Annots')).entries()) {
-    await yieldToUi(task);
-    if (!(item instanceof PDFDict) || !isAnnotationPrinted(item, page.doc.catalog)) continue;
-    const normal = getEntry(getDictionary(item, 'AP'), 'N');
-    const stream = normal instanceof PDFDict ? getEntry(normal, getName(item, 'AS') ?? '') : normal;
-    if (!(stream instanceof PDFStream)) continue;
-    const rect = getBox(item, 'Rect');
-    const box = getBox(stream.dict, 'BBox');
-    if (!rect || !box?.width || !box.height) continue;
-    const [scaleX, scaleY] = [rect.width / box.width, rect.height / box.height];
-    const matrix = [scaleX, 0, 0, scaleY, rect.x - box.x * scaleX, rect.y - box.y * scaleY];
-    flattened.xObjects[`Annotation${index}`] = page.doc.context.register(stream);
-    flattened.operators += `q ${matrix.map(n => n.toFixed(4)).join(' ')} cm /Annotation${index} Do Q\n`;
-  }
+  const { catalog } = page.doc;
+  const dictionaries = listItems(getEntry(page.node, 'Annots'))
+    .filter(item => item instanceof PDFDict)
+    .filter(dictionary => isAnnotationPrinted(dictionary, catalog));
   page.node.delete(PDFName.Annots);
-  return flattened.operators ? flattened : undefined;
+  if (dictionaries.length === 0) return undefined;
+
+  const overlay = new PageOverlay(services, page);
+  const form = getDictionary(catalog, 'AcroForm');
+  const drawings: PDFOperator[][] = [];
+  for (const dictionary of dictionaries) {
+    const subtype = getName(dictionary, 'Subtype');
+    const rect = getBox(dictionary, 'Rect');
+    if (rect) drawings.push(drawAnnotation({ dictionary, subtype, rect, form, overlay }));
+    await yieldToUi(task);
+  }
+
+  const operators = drawings.flat();
+  if (operators.length === 0) return undefined;
+  return {
+    operators: `/${OVERLAY_NAME} Do\n`,
+    xObjects: { [OVERLAY_NAME]: overlay.registerForm(operators) },
+  };
+}
+
+function drawAnnotation(annotation: Annotation): PDFOperator[] {
+  const appearance = drawAppearance(annotation);
+  if (appearance.length === 0) return [];
+  return isolateGraphicsState([
+    ...applyBlendMode(annotation),
+    ...cancelPageRotation(annotation),
+    ...appearance,
+  ]);
+}
+
+function drawAppearance(annotation: Annotation): PDFOperator[] {
+  if (annotation.subtype !== 'Widget') {
+    return drawStoredAppearance(annotation) ?? drawMarkup(annotation);
+  }
+  if (isStoredAppearanceStale(annotation)) return drawField(annotation);
+  return drawStoredAppearance(annotation) ?? drawField(annotation);
+}
+
+function applyBlendMode({ dictionary, overlay }: Annotation): PDFOperator[] {
+  const blendMode = getName(dictionary, 'BM');
+  if (blendMode === undefined) return [];
+  const state = dictionary.context.obj({ BM: blendMode });
+  return [setGraphicsState(overlay.addResource('ExtGState', state))];
+}
+
+/** A NoRotate annotation, which a note's icon always is, stays upright around its top left corner. */
+function cancelPageRotation({ dictionary, overlay, rect, subtype }: Annotation): PDFOperator[] {
+  if (subtype !== 'Text' && !hasAnnotationFlag(dictionary, AnnotationFlags.NoRotate)) return [];
+  const pageRotation = getNumber(findOwner(overlay.page.node, 'Rotate'), 'Rotate') ?? 0;
+  const top = rect.y + rect.height;
+  return [translate(rect.x, top), rotateDegrees(pageRotation), translate(-rect.x, -top)];
 }

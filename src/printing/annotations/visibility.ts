@@ -1,19 +1,9 @@
 import { AnnotationFlags, PDFArray, PDFDict, type PDFObject } from '@cantoo/pdf-lib';
-import {
-  decodeText,
-  getDictionary,
-  getEntry,
-  getName,
-  getNumber,
-  listItems,
-} from './dictionaryValues';
+import { hasAnnotationFlag } from './annotation';
+import { decodeText, getDictionary, getEntry, getName, listItems } from './dictionaryValues';
 
 /** Ends the evaluation of a visibility expression that refers to itself. */
 const MAX_EXPRESSION_DEPTH = 8;
-
-export function hasAnnotationFlag(annotation: PDFDict, flag: AnnotationFlags): boolean {
-  return ((getNumber(annotation, 'F') ?? 0) & flag) !== 0;
-}
 
 /** A pop-up is the viewer's window for another annotation, and never prints. */
 export function isAnnotationPrinted(annotation: PDFDict, catalog: PDFDict): boolean {

@@ -1,0 +1,56 @@
+import { StandardFonts, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+
+export interface StandardFont {
+  font: PDFFont;
+  codePoints: Set<number>;
+}
+
+/** Regular, bold, italic and bold italic. The patterns include Acrobat's abbreviations. */
+const FONT_FAMILIES: [RegExp, StandardFonts[]][] = [
+  [/^ZaDb|Dingbats/i, [StandardFonts.ZapfDingbats]],
+  [
+    /^Co(Bo|Ob|BO)$|Cour|Mono/i,
+    [
+      StandardFonts.Courier,
+      StandardFonts.CourierBold,
+      StandardFonts.CourierOblique,
+      StandardFonts.CourierBoldOblique,
+    ],
+  ],
+  [
+    /^Ti(Ro|Bo|It|BI)$|Times|Georgia|Garamond|Minion|(?<!Sans-?)Serif/i,
+    [
+      StandardFonts.TimesRoman,
+      StandardFonts.TimesRomanBold,
+      StandardFonts.TimesRomanItalic,
+      StandardFonts.TimesRomanBoldItalic,
+    ],
+  ],
+];
+const DEFAULT_FAMILY = [
+  StandardFonts.Helvetica,
+  StandardFonts.HelveticaBold,
+  StandardFonts.HelveticaOblique,
+  StandardFonts.HelveticaBoldOblique,
+];
+
+const standardFonts = new WeakMap<PDFDocument, Map<StandardFonts, StandardFont>>();
+
+/** Returns the standard font that most resembles `fontName`, embedded once for each document. */
+export function getStandardFont(document: PDFDocument, fontName: string): StandardFont {
+  const family = FONT_FAMILIES.find(([pattern]) => pattern.test(fontName))?.[1] ?? DEFAULT_FAMILY;
+  const isBold = /Bold|^..B[oOI]$/.test(fontName);
+  const isItalic = /Italic|Oblique|^..(It|Ob|BO|BI)$/.test(fontName);
+  const name = family[Number(isBold) + 2 * Number(isItalic)] ?? family[0];
+
+  const fonts = standardFonts.get(document) ?? new Map<StandardFonts, StandardFont>();
+  standardFonts.set(document, fonts);
+  const font = fonts.get(name) ?? embedStandardFont(document, name);
+  fonts.set(name, font);
+  return font;
+}
+
+function embedStandardFont(document: PDFDocument, name: StandardFonts): StandardFont {
+  const font = document.embedStandardFont(name);
+  return { font, codePoints: new Set(font.getCharacterSet()) };
+}
