@@ -58,7 +58,7 @@ function evaluateExpression(expression: PDFObject, configuration: PDFDict, depth
 }
 
 /** A group's print state overrides its state on screen, as for a watermark that only prints. */
-function isGroupPrinted(group: PDFDict, configuration: PDFDict): boolean {
+export function isGroupPrinted(group: PDFDict, configuration: PDFDict): boolean {
   const printState = getName(getDictionary(getDictionary(group, 'Usage'), 'Print'), 'PrintState');
   if (printState) return printState === 'ON';
   if (listItems(getEntry(configuration, 'OFF')).includes(group)) return false;

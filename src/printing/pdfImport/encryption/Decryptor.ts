@@ -1,0 +1,60 @@
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFStream,
+  PDFString,
+  type PDFObject,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+import { toHex } from '@exodus/bytes/hex.js';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { md5 } from '@noble/hashes/legacy';
+import { applyRc4, decryptAes } from './ciphers';
+
+/** The /CFM of a crypt filter: none, RC4, AES-128 or AES-256. */
+export const CRYPT_METHODS = ['None', 'V2', 'AESV2', 'AESV3'] as const;
+export type CryptMethod = (typeof CRYPT_METHODS)[number];
+
+const AES_KEY_SALT = latin1fromString('sAlT');
+
+export class Decryptor {
+  constructor(
+    private readonly fileKey: Uint8Array,
+    private readonly streamMethod: CryptMethod,
+    private readonly stringMethod: CryptMethod,
+  ) {}
+
+  decryptStream(bytes: Uint8Array, ref: PDFRef): Uint8Array {
+    return this.decryptBytes(bytes, ref, this.streamMethod);
+  }
+
+  /** Replaces the strings inside `object`, which belongs to the indirect object `ref`. */
+  decryptStrings(object: PDFObject, ref: PDFRef): PDFObject {
+    if (object instanceof PDFString || object instanceof PDFHexString) {
+      return PDFHexString.of(toHex(this.decryptBytes(object.asBytes(), ref, this.stringMethod)));
+    }
+    if (object instanceof PDFStream) this.decryptStrings(object.dict, ref);
+    if (object instanceof PDFArray) {
+      object.asArray().forEach((item, index) => object.set(index, this.decryptStrings(item, ref)));
+    }
+    if (object instanceof PDFDict) {
+      for (const [key, value] of object.entries()) object.set(key, this.decryptStrings(value, ref));
+    }
+    return object;
+  }
+
+  /** Algorithms 1 and 1.A of ISO 32000-2. */
+  private decryptBytes(bytes: Uint8Array, ref: PDFRef, method: CryptMethod): Uint8Array {
+    if (method === 'None') return bytes;
+    if (method === 'AESV3') return decryptAes(this.fileKey, bytes);
+    const { objectNumber, generationNumber } = ref;
+    const hash = md5
+      .create()
+      .update(this.fileKey)
+      .update(Uint8Array.of(objectNumber, objectNumber >> 8, objectNumber >> 16))
+      .update(Uint8Array.of(generationNumber, generationNumber >> 8));
+    if (method === 'AESV2') return decryptAes(hash.update(AES_KEY_SALT).digest(), bytes);
+    return applyRc4(hash.digest().subarray(0, this.fileKey.length + 5), bytes);
+  }
+}
