@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorScreen } from '@/components/app/ErrorScreen';
 import { StoresProvider } from '@/components/app/StoresProvider';
+import { NoteAutosave } from '@/components/notes/NoteAutosave';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { ToastProvider } from '@/components/overlay/ToastProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -21,6 +22,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <StoresProvider>
+            <NoteAutosave />
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <ToastProvider>
                 <OverlayProvider>

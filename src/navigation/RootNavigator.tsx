@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { NoteEditorScreen } from '@/screens/NoteEditorScreen';
+import { NotesScreen } from '@/screens/NotesScreen';
 import { useTheme } from '@/theme/ThemeScope';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -25,6 +27,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: 'Platen' }} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} options={{ title: 'Note' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,6 +12,9 @@ export type RootStackParams = {
   PrintPreview: { draftId: string };
   Pages: { draftId: string };
   SheetZoom: { draftId: string; sideIndex: number };
+  Notes: undefined;
+  /** Without parameters it starts a new note. */
+  NoteEditor: { noteId: string; isTruncated?: boolean } | undefined;
   Paywall: undefined;
   PrinterHelp: undefined;
 };

@@ -1,6 +1,7 @@
 import { writeText } from '@/core/fileBytes';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
+import { createDetachedTask, throwIfCancelled, type Task } from '@/core/task';
 import type { TextAsset } from '@/printing/asset';
 import type { Services } from '@/services/Services';
 import { getHeading, getTitle, type NoteContent } from './note';
@@ -9,10 +10,12 @@ import { getHeading, getTitle, type NoteContent } from './note';
 export async function createNoteAsset(
   { clock, fileStorage }: Pick<Services, 'clock' | 'fileStorage'>,
   content: NoteContent,
+  task: Task = createDetachedTask(),
 ): Promise<TextAsset> {
   const uri = createFilePath('assets', 'txt');
   try {
     await writeText(fileStorage, uri, content.body);
+    throwIfCancelled(task);
   } catch (error) {
     await fileStorage.deleteFile(uri);
     throw error;

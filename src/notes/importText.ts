@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { UserError } from '@/core/errors';
 import { readBytes } from '@/core/fileBytes';
 import { createFilePath } from '@/core/paths';
+import type { Task } from '@/core/task';
 import type { IncomingFile } from '@/services/FileStorage';
 import type { Services } from '@/services/Services';
 import {
@@ -30,11 +31,12 @@ export async function importText(
   { fileStorage }: Pick<Services, 'fileStorage'>,
   file: IncomingFile,
   encoding?: string,
+  task?: Task,
 ): Promise<LimitedText> {
   const path = createFilePath('cache', 'txt');
   try {
     await fileStorage.importFile(file, path);
-    const bytes = await readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT });
+    const bytes = await readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT, task });
     return decodeText(bytes, encoding);
   } finally {
     await fileStorage.deleteFile(path);

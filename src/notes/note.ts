@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { createId } from '@/core/ids';
+import type { Clock } from '@/services/Clock';
 import { MAX_TITLE_CHARACTER_COUNT, truncateText } from './noteText';
 
 /** What the user edits. An empty `title` stands for the first line of `body`. */
@@ -30,6 +32,11 @@ const MAX_EXCERPT_CHARACTER_COUNT = 200;
 
 /** Keeps the cost of a title or an excerpt independent of the length of the body. */
 const OPENING_LENGTH = 1_000;
+
+export function createNote(clock: Clock, body = ''): Note {
+  const createdAt = clock.getTime().toISOString();
+  return { id: createId(), title: '', body, createdAt, updatedAt: createdAt };
+}
 
 export function isNoteEmpty({ title, body }: NoteContent): boolean {
   return !/\S/.test(title) && !/\S/.test(body);

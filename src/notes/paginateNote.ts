@@ -27,8 +27,8 @@ const LINES_PER_YIELD = 16;
 
 /** Every character at which Skia would break a line. */
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
-/** Control characters other than tab. They have no glyph, and NUL ends the text in native Skia. */
-const UNPRINTABLE_CHARACTERS = /(?!\t)\p{Cc}/gu;
+/** Terminal colour codes, and control characters other than tab. NUL ends the text in native Skia. */
+const UNPRINTABLE_CHARACTERS = /(?!\t)\p{Cc}(?:\[[\d;]*m)?/gu;
 
 /** Returns at least one page. Blank lines at the end of `text` add none. */
 export async function paginateNote(
@@ -66,12 +66,13 @@ function* splitParagraphs(
   const lines = (heading ? `${heading}\n\n${text}` : text).trimEnd().split(LINE_BREAK);
   for (const [index, line] of lines.entries()) {
     const isHeading = Boolean(heading) && index === 0;
+    const printedText = line.replace(UNPRINTABLE_CHARACTERS, '').trimEnd();
     yield {
-      text: line.replace(UNPRINTABLE_CHARACTERS, '').trimEnd(),
+      text: printedText,
       format: {
         fontSizePt: isHeading ? fontSizePt * HEADING_SCALE : fontSizePt,
         isBold: isHeading,
-        direction: getTextDirection(line),
+        direction: getTextDirection(printedText),
       },
     };
   }

@@ -3,6 +3,7 @@ import { createDraftsStore, type DraftsStore } from './draftsStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFileReferences, type FileReferences } from './fileReferences';
 import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createNotesStore, type NotesStore } from './notesStore';
 import { createRecordStore, type RecordStore } from './recordStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -13,6 +14,7 @@ export interface AppStores {
   entitlement: EntitlementStore;
   drafts: DraftsStore;
   history: HistoryStore;
+  notes: NotesStore;
 }
 
 export function createAppStores(services: Services): AppStores {
@@ -28,5 +30,6 @@ export function createAppStores(services: Services): AppStores {
     entitlement: createEntitlementStore(dependencies),
     drafts: createDraftsStore(dependencies, settings),
     history,
+    notes: createNotesStore(dependencies),
   };
 }

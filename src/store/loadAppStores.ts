@@ -8,6 +8,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     stores.settings.getState().loadSettings(),
     stores.entitlement.getState().loadEntitlement(),
     stores.history.getState().loadHistory(),
+    stores.notes.getState().loadSummaries(),
   ]);
   await deleteLeftoverFiles(services, stores);
   return stores;

@@ -81,6 +81,10 @@ describe('paginateNote', () => {
     expect(joinText(await paginate('a\0b\x1a'))).toBe('ab');
   });
 
+  it('omits the colour codes of a terminal log', async () => {
+    expect(joinText(await paginate('\x1b[1;32mPassed\x1b[0m'))).toBe('Passed');
+  });
+
   it.each(['word ', 'x', '你好。', 'مرحبا ', '👩‍👩‍👧'])(
     'keeps every character of a paragraph of %j that spans pages',
     async unit => {
