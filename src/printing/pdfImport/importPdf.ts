@@ -1,4 +1,4 @@
-import { PDFName, type PDFPageLeaf } from '@cantoo/pdf-lib';
+import type { PDFPageLeaf } from '@cantoo/pdf-lib';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
 import type { Task } from '@/core/task';
@@ -16,7 +16,7 @@ import { openPdf } from './source/openPdf';
 import { PdfFormatError, ignoreFormatError } from './source/PdfFormatError';
 import { writeNormalizedPdf, type NormalizedPdf } from './writeNormalizedPdf';
 
-type ImportServices = Pick<Services, 'clock' | 'fileStorage' | 'fontProvider' | 'skia'>;
+type ImportServices = Pick<Services, 'clock' | 'fileStorage' | 'fontProvider' | 'locale' | 'skia'>;
 
 export interface PdfImportRequest {
   /** A cache file. It is moved into the assets if it can be printed unchanged. */
@@ -109,7 +109,6 @@ async function convertPdf(
     return describePassThrough(pages);
   }
 
-  await pdf.source.loadGraph(pdf.document.catalog.get(PDFName.of('AcroForm')));
   const writer = new PdfFileWriter(services.fileStorage, destination, firstObjectNumber, task);
   const onPage = (pageIndex: number): void =>
     task.reportProgress({

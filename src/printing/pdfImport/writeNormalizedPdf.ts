@@ -1,6 +1,7 @@
 import { PDFName, PDFPage, type PDFPageLeaf } from '@cantoo/pdf-lib';
-import type { Services } from '@/services/Services';
+import type { TextServices } from '@/notes/typesetter';
 import { flattenAnnotations, type FlattenedAnnotations } from '../annotations/flattenAnnotations';
+import { assertFormIsPrintable } from '../annotations/xfaForm';
 import { finishDocument } from '../pdfOutput/finishDocument';
 import type { PdfFileWriter } from '../pdfOutput/PdfFileWriter';
 import { ObjectCopier } from './ObjectCopier';
@@ -9,8 +10,6 @@ import { getPageGeometry } from './pageGeometry';
 import type { IndexedPage, PdfIndex } from './pdfIndex';
 import type { OpenedPdf } from './source/openPdf';
 import { writeLayers } from './writeLayers';
-
-export type AnnotationServices = Pick<Services, 'skia' | 'fontProvider'>;
 
 export interface NormalizeRequest {
   pdf: OpenedPdf;
@@ -25,15 +24,19 @@ export interface NormalizedPdf {
   isOriginalPrintable: boolean;
 }
 
+/** The entries that annotations and layers depend on. */
+const CATALOG_KEYS = ['AcroForm', 'NeedsRendering', 'OCProperties'].map(key => PDFName.of(key));
+
 /** Writes the file that docs/pdf.md describes: first the page forms, then pages that draw them. */
 export async function writeNormalizedPdf(
-  services: AnnotationServices,
+  services: TextServices,
   { pdf, pages, writer, onPage }: NormalizeRequest,
 ): Promise<NormalizedPdf> {
   const { source, document } = pdf;
   const copier = new ObjectCopier(source, writer);
   const formWriter = new PageFormWriter(source, writer, copier);
-  await source.loadGraph(document.catalog.get(PDFName.of('OCProperties')));
+  for (const key of CATALOG_KEYS) await source.loadGraph(document.catalog.get(key));
+  assertFormIsPrintable(document);
   const layers = writeLayers(document, copier);
   let isChanged = pdf.isIrregular || source.decryptor !== undefined || layers.length > 0;
 
@@ -63,12 +66,14 @@ export async function writeNormalizedPdf(
 }
 
 async function loadAnnotations(
-  services: AnnotationServices,
+  services: TextServices,
   { source, document }: OpenedPdf,
   page: PDFPageLeaf,
 ): Promise<FlattenedAnnotations | undefined> {
   if (!page.has(PDFName.Annots)) return undefined;
   await source.loadGraph(page.get(PDFName.Annots));
+  // An appearance without resources of its own uses the page's.
+  await source.resolveEntry(page, 'Resources');
   const pdfPage = PDFPage.of(page, source.context.register(page), document);
   const annotations = await flattenAnnotations(services, pdfPage, source.reader.task);
   // Registers the fonts that generated appearances use.

@@ -29,9 +29,17 @@ export async function writeSheetsPdf(
   const embedder = new PageEmbedder(fileStorage, writer, indexes, getPageImage);
   try {
     const sides: PageContent[] = [];
+    let embeddedPageCount = 0;
     for (const side of layout.sides) {
       const xObjects = [];
-      for (const { page } of side.placements) xObjects.push(await embedder.embedPage(page));
+      for (const { page } of side.placements) {
+        task.reportProgress({
+          label: `Preparing page ${embeddedPageCount + 1} of ${printPages.length}`,
+          fraction: embeddedPageCount / printPages.length,
+        });
+        xObjects.push(await embedder.embedPage(page));
+        embeddedPageCount++;
+      }
       sides.push(writeSide(writer, side, xObjects, layout.paperSize));
       await writer.flushIfFull();
     }
