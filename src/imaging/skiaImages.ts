@@ -1,4 +1,5 @@
 import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
+import { deleteOnFailure } from '@/core/fileCleanup';
 import type { StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
 import type { Services } from '@/services/Services';
@@ -58,11 +59,11 @@ export async function drawToJpeg(
 ): Promise<PixelSize> {
   const image = drawOnWhite(skia, size, draw);
   try {
-    await fileStorage.writeBase64(destination, image.encodeToBase64(IMAGE_FORMAT_JPEG, quality));
+    const base64 = image.encodeToBase64(IMAGE_FORMAT_JPEG, quality);
+    await deleteOnFailure(fileStorage, destination, () =>
+      fileStorage.writeBase64(destination, base64),
+    );
     return size;
-  } catch (error) {
-    await fileStorage.deleteFile(destination);
-    throw error;
   } finally {
     image.dispose();
   }

@@ -1,4 +1,5 @@
 import { toUserError, type UserError } from '@/core/errors';
+import { discardFiles } from '@/core/fileCleanup';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
 import { TaskCancelledError, throwIfCancelled, yieldToUi, type Task } from '@/core/task';
@@ -118,8 +119,6 @@ async function discardImport(
   assets: Asset[],
   remainingFiles: IncomingFile[],
 ): Promise<void> {
-  await Promise.allSettled([
-    ...assets.flatMap(listAssetFiles).map(path => fileStorage.deleteFile(path)),
-    ...remainingFiles.map(file => fileStorage.discardFile(file)),
-  ]);
+  await discardFiles(fileStorage, assets.flatMap(listAssetFiles));
+  await Promise.allSettled(remainingFiles.map(file => fileStorage.discardFile(file)));
 }

@@ -1,4 +1,4 @@
-import { createFilePath } from '@/core/paths';
+import { withTemporaryFile } from '@/core/fileCleanup';
 import type { FileStorage, IncomingFile, StoragePath } from '@/services/FileStorage';
 import { detectFileType, type FileType } from './fileType';
 import { MAX_FILE_BYTE_COUNT } from './limits';
@@ -23,8 +23,7 @@ export async function withReceivedFile<Result>(
     await fileStorage.discardFile(file);
     throw createFileTooLargeError();
   }
-  const path = createFilePath('cache', 'bin');
-  try {
+  return withTemporaryFile(fileStorage, 'bin', async path => {
     await fileStorage.importFile(file, path);
     // The reported size can be absent or wrong.
     const byteCount = await fileStorage.getByteCount(path);
@@ -32,8 +31,6 @@ export async function withReceivedFile<Result>(
     if (byteCount > MAX_FILE_BYTE_COUNT) throw createFileTooLargeError();
     const type = await detectFileType(fileStorage, path);
     if (!type) throw createUnsupportedFileError();
-    return await operation({ path, type });
-  } finally {
-    await fileStorage.deleteFile(path);
-  }
+    return operation({ path, type });
+  });
 }

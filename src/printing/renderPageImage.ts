@@ -1,4 +1,4 @@
-import { createFilePath } from '@/core/paths';
+import { discardFiles, withTemporaryFile } from '@/core/fileCleanup';
 import { createSerialQueue, type SerialQueue } from '@/core/serialQueue';
 import { createDetachedTask, yieldToUi, type Task } from '@/core/task';
 import { GRAYSCALE_MATRIX } from '@/imaging/colorMatrices';
@@ -70,9 +70,11 @@ export function deletePageImages(
 ): Promise<void> {
   const prefixes = assets.map(getCachePrefix);
   return getRenderQueue(fileStorage)(async () => {
-    for (const path of await fileStorage.listFiles('cache')) {
-      if (prefixes.some(prefix => path.startsWith(prefix))) await fileStorage.deleteFile(path);
-    }
+    const cachePaths = await fileStorage.listFiles('cache');
+    await discardFiles(
+      fileStorage,
+      cachePaths.filter(path => prefixes.some(prefix => path.startsWith(prefix))),
+    );
   });
 }
 
@@ -107,24 +109,20 @@ async function findCachedImage(
 }
 
 /** Renders under a temporary name, so that `path` never holds a partial image. */
-async function fillCache(
+function fillCache(
   services: PageImageServices,
   page: SourcePage,
   settings: RenderSettings,
   path: StoragePath,
 ): Promise<PageImage> {
-  const temporaryPath = createFilePath('cache', 'jpg');
-  try {
+  return withTemporaryFile(services.fileStorage, 'jpg', async temporaryPath => {
     const size = await renderPage(services, page, settings, temporaryPath);
     await services.fileStorage.moveFile(temporaryPath, path);
     return { path, ...size };
-  } catch (error) {
-    await services.fileStorage.deleteFile(temporaryPath);
-    throw error;
-  }
+  });
 }
 
-async function renderPage(
+function renderPage(
   services: PageImageServices,
   page: SourcePage,
   { longEdgePx, color, quality }: RenderSettings,
@@ -134,15 +132,12 @@ async function renderPage(
     return renderNotePage(services, page.note.page, { destination, longEdgePx, color });
   if (color === 'color') return renderInColor(services, page, { destination, longEdgePx, quality });
 
-  const colorPath = createFilePath('cache', 'jpg');
-  try {
+  return withTemporaryFile(services.fileStorage, 'jpg', async colorPath => {
     const colorRequest = { destination: colorPath, longEdgePx, quality: INTERMEDIATE_QUALITY };
     await renderInColor(services, page, colorRequest);
     const colorMatrix = GRAYSCALE_MATRIX;
-    return await redrawImage(services, { source: colorPath, destination, quality, colorMatrix });
-  } finally {
-    await services.fileStorage.deleteFile(colorPath);
-  }
+    return redrawImage(services, { source: colorPath, destination, quality, colorMatrix });
+  });
 }
 
 /** Both services work off the JavaScript thread. */

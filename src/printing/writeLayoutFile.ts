@@ -1,3 +1,4 @@
+import { deleteOnFailure } from '@/core/fileCleanup';
 import { createFilePath } from '@/core/paths';
 import { throwIfCancelled, type Task } from '@/core/task';
 import type { StoragePath } from '@/services/FileStorage';
@@ -6,6 +7,7 @@ import { MAX_JOB_SHEET_COUNT } from './limits';
 import { loadSourcePages } from './loadSourcePages';
 import { createNoPagesError, createTooManySheetsError } from './messages';
 import { selectPages } from './pageChoices';
+import type { PrintPage } from './pages';
 import { findPassThroughFile } from './passThrough';
 import { writeSheetsPdf } from './pdfOutput/writeSheetsPdf';
 import type { PrintContent } from './printJob';
@@ -44,7 +46,7 @@ export async function writeLayoutFile(
   const { content, layout } = request;
   assertLayoutIsPrintable(layout);
   const path = createFilePath('cache', 'pdf');
-  try {
+  return deleteOnFailure(fileStorage, path, async () => {
     const originalPath = await findPassThroughFile(services, layout, content.options);
     if (originalPath) {
       const byteCount = await fileStorage.getByteCount(originalPath);
@@ -54,10 +56,7 @@ export async function writeLayoutFile(
     }
     throwIfCancelled(task);
     return path;
-  } catch (error) {
-    await fileStorage.deleteFile(path);
-    throw error;
-  }
+  });
 }
 
 function writeSheets(
@@ -69,7 +68,7 @@ function writeSheets(
   const placementByPage = new Map(
     layout.sides.flatMap(side => side.placements).map(placement => [placement.page, placement]),
   );
-  const getPageImage = async (page: PagePlacement['page']): Promise<PageImage | undefined> => {
+  const getPageImage = async (page: PrintPage): Promise<PageImage | undefined> => {
     const placement = placementByPage.get(page);
     return placement && getPlacementImage(placement);
   };

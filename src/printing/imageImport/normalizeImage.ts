@@ -1,6 +1,6 @@
 import { toUserError } from '@/core/errors';
+import { discardFiles, withTemporaryFile } from '@/core/fileCleanup';
 import type { Size } from '@/core/geometry';
-import { createFilePath } from '@/core/paths';
 import { createDetachedTask, TaskCancelledError, yieldToUi, type Task } from '@/core/task';
 import { redrawImage } from '@/imaging/redrawImage';
 import type { IncomingFile, StoragePath } from '@/services/FileStorage';
@@ -58,7 +58,7 @@ export async function normalizeImage(
     const size = await convertImage(services, request, task);
     return { ...size, actualSize: getActualSize(header, size) };
   } catch (error) {
-    await services.fileStorage.deleteFile(request.destination);
+    await discardFiles(services.fileStorage, [request.destination]);
     throw error instanceof TaskCancelledError ? error : toUserError(error, UNREADABLE_FILE_MESSAGE);
   }
 }
@@ -89,7 +89,7 @@ async function checkImage(
   return header;
 }
 
-async function convertImage(
+function convertImage(
   services: ImageImportServices,
   { source, type, destination }: NormalizeRequest,
   task: Task,
@@ -101,21 +101,18 @@ async function convertImage(
   }
 
   // The resizer's JPEG output turns transparency black, so Skia adds the white background.
-  const pngPath = createFilePath('cache', 'png');
-  try {
+  return withTemporaryFile(fileStorage, 'png', async pngPath => {
     const size = await imageResizer.resizeImage({ ...resize, destination: pngPath, format: 'png' });
     await yieldToUi(task);
     const longEdgePx = Math.max(size.widthPx, size.heightPx);
     const enlargement = type === 'webp' ? 1 : Math.floor(GRAPHIC_LONG_EDGE_PX / longEdgePx) || 1;
-    return await redrawImage(services, {
+    return redrawImage(services, {
       source: pngPath,
       destination,
       quality: GRAPHIC_QUALITY,
       enlargement,
     });
-  } finally {
-    await fileStorage.deleteFile(pngPath);
-  }
+  });
 }
 
 /** `uprightSize` tells whether EXIF orientation swapped the header's width and height. */
