@@ -1,4 +1,5 @@
 import { writeText } from '@/core/fileBytes';
+import { deleteOnFailure } from '@/core/fileCleanup';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
 import { createDetachedTask, throwIfCancelled, type Task } from '@/core/task';
@@ -13,13 +14,10 @@ export async function createNoteAsset(
   task: Task = createDetachedTask(),
 ): Promise<TextAsset> {
   const uri = createFilePath('assets', 'txt');
-  try {
+  await deleteOnFailure(fileStorage, uri, async () => {
     await writeText(fileStorage, uri, content.body);
     throwIfCancelled(task);
-  } catch (error) {
-    await fileStorage.deleteFile(uri);
-    throw error;
-  }
+  });
   return {
     id: createId(),
     kind: 'noteRender',

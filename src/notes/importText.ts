@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { UserError } from '@/core/errors';
 import { readBytes } from '@/core/fileBytes';
-import { createFilePath } from '@/core/paths';
+import { withTemporaryFile } from '@/core/fileCleanup';
 import type { Task } from '@/core/task';
 import type { IncomingFile } from '@/services/FileStorage';
 import type { Services } from '@/services/Services';
@@ -33,14 +33,11 @@ export async function importText(
   encoding?: string,
   task?: Task,
 ): Promise<LimitedText> {
-  const path = createFilePath('cache', 'txt');
-  try {
+  const bytes = await withTemporaryFile(fileStorage, 'txt', async path => {
     await fileStorage.importFile(file, path);
-    const bytes = await readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT, task });
-    return decodeText(bytes, encoding);
-  } finally {
-    await fileStorage.deleteFile(path);
-  }
+    return readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT, task });
+  });
+  return decodeText(bytes, encoding);
 }
 
 /**
