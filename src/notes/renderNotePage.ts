@@ -1,8 +1,9 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
 import { GRAYSCALE_MATRIX } from '@/imaging/colorMatrices';
 import { drawToJpeg, type ImagingServices } from '@/imaging/skiaImages';
 import type { StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
+import type { SkiaApi } from '@/services/SkiaApi';
 import { getContentSize, NOTE_MARGIN_PT, type NotePage, type TextFormat } from './notePage';
 import { createTypesetter, type TextServices, type Typesetter } from './typesetter';
 
@@ -16,6 +17,11 @@ const JPEG_QUALITY = 90;
 const PAGE_NUMBER_FORMAT: TextFormat = { fontSizePt: 9, isBold: false, direction: 'ltr' };
 /** Below the text, and clear of the strip at the edge of the paper that printers cannot reach. */
 const PAGE_NUMBER_GAP_PT = 10;
+/** How far an accent or a swash can reach outside its line. */
+const GLYPH_OVERHANG_PT = 8;
+
+/** Pictographs, flags, skin tones and keycaps: the only glyphs that ignore the black text colour. */
+const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Presentation}|\ufe0f|\u20e3/u;
 
 /** Writes `page` as a JPEG. */
 export function renderNotePage(
@@ -31,29 +37,37 @@ export function renderNotePage(
   return drawToJpeg(services, { destination, widthPx, heightPx, quality: JPEG_QUALITY }, canvas => {
     canvas.scale(scale, scale);
     canvas.translate(NOTE_MARGIN_PT, NOTE_MARGIN_PT);
-    if (color === 'mono') drawInGray(services, canvas, () => drawText(typesetter, canvas, page));
-    else drawText(typesetter, canvas, page);
+    for (const block of page.blocks) {
+      typesetter(block, paragraph => {
+        const needsGrayFilter = color === 'mono' && EMOJI.test(block.text);
+        if (needsGrayFilter) paintInGray(services.skia, canvas, paragraph, block.topPt);
+        else paragraph.paint(canvas, 0, block.topPt);
+      });
+    }
+    if (page.pageCount > 1) drawPageNumber(typesetter, canvas, page);
   });
 }
 
-/** The text is black already; the filter is for emoji, which ignore the text colour. */
-function drawInGray({ skia }: ImagingServices, canvas: SkCanvas, draw: () => void): void {
+/** The layer covers only the paragraph, because filtering a whole page triples its drawing time. */
+function paintInGray(skia: SkiaApi, canvas: SkCanvas, paragraph: SkParagraph, topPt: number): void {
   const filter = skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX);
   const paint = skia.Paint();
   paint.setColorFilter(filter);
-  canvas.saveLayer(paint);
+  // Native `saveLayer` frees a plain object's rectangle before it reads it, so this is an SkRect.
+  const bounds = skia.XYWHRect(
+    -GLYPH_OVERHANG_PT,
+    topPt - GLYPH_OVERHANG_PT,
+    paragraph.getMaxWidth() + 2 * GLYPH_OVERHANG_PT,
+    paragraph.getHeight() + 2 * GLYPH_OVERHANG_PT,
+  );
+  canvas.saveLayer(paint, bounds);
+  paragraph.paint(canvas, 0, topPt);
+  canvas.restore();
   paint.dispose();
   filter.dispose();
-  draw();
-  canvas.restore();
 }
 
-function drawText(typesetter: Typesetter, canvas: SkCanvas, page: NotePage): void {
-  for (const block of page.blocks) {
-    typesetter(block, paragraph => paragraph.paint(canvas, 0, block.topPt));
-  }
-  if (page.pageCount === 1) return;
-
+function drawPageNumber(typesetter: Typesetter, canvas: SkCanvas, page: NotePage): void {
   const { width, height } = getContentSize(page.size);
   const text = `${page.pageNumber} / ${page.pageCount}`;
   typesetter({ text, format: PAGE_NUMBER_FORMAT, indentPt: 0 }, paragraph => {

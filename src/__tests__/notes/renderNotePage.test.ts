@@ -70,8 +70,8 @@ describe('renderNotePage', () => {
     expect(isGrayscale(await renderFirstPage('✅😀'))).toBe(false);
   });
 
-  it('draws emoji in gray for black and white', async () => {
-    const image = await renderFirstPage('✅😀', 'mono');
+  it.each(['✅', '🖨️', '🇬🇧', '🏽', '1️⃣'])('draws %s in gray for black and white', async emoji => {
+    const image = await renderFirstPage(emoji, 'mono');
     expect(measureInkBounds(image).right).toBeGreaterThan(NOTE_MARGIN_PT);
     expect(isGrayscale(image)).toBe(true);
   });
