@@ -18,8 +18,8 @@ export interface Subscription {
 
 export interface FakeBillingState {
   outcome: BillingOutcome;
-  /** What the store account owns; absent before the first purchase. */
-  subscription?: Subscription;
+  /** What the store account owns; null before the first purchase. */
+  subscription: Subscription | null;
 }
 
 /** Longer than the app's 15 s timeout. */
@@ -35,7 +35,7 @@ const PLANS: Plan[] = [
 
 /** A store with a scripted outcome. `offline` fails every call; `slow` delays purchase and restore. */
 export class FakeBilling implements BillingService {
-  state: FakeBillingState = { outcome: 'success' };
+  state: FakeBillingState = { outcome: 'success', subscription: null };
   openManageCount = 0;
 
   constructor(
@@ -52,7 +52,7 @@ export class FakeBilling implements BillingService {
     this.updateState({
       subscription: expiresAt
         ? { plan: plan ?? 'monthly', expiresAt: new Date(expiresAt).toISOString() }
-        : undefined,
+        : null,
     });
   }
 

@@ -23,19 +23,32 @@ export class PdfiumRenderer {
     return new PdfiumRenderer(pdfium);
   }
 
+  countPages(pdfBytes: Uint8Array): number {
+    return this.readDocument(pdfBytes, document => this.pdfium._FPDF_GetPageCount(document));
+  }
+
   renderPage(pdfBytes: Uint8Array, pageIndex: number, longEdgePx: number): RgbaImage {
+    return this.readDocument(pdfBytes, document => {
+      const page = this.pdfium._FPDF_LoadPage(document, pageIndex);
+      if (!page) throw new Error(`PDFium cannot load the page at index ${pageIndex}.`);
+      try {
+        return this.drawPage(page, longEdgePx);
+      } finally {
+        this.pdfium._FPDF_ClosePage(page);
+      }
+    });
+  }
+
+  private readDocument<Result>(pdfBytes: Uint8Array, read: (document: number) => Result): Result {
     const { pdfium } = this;
     const pdfPointer = pdfium.wasmExports.malloc(pdfBytes.length);
     pdfium.HEAPU8.set(pdfBytes, pdfPointer);
     const document = pdfium._FPDF_LoadMemDocument(pdfPointer, pdfBytes.length, 0);
-    const page = document && pdfium._FPDF_LoadPage(document, pageIndex);
     try {
-      if (!page) {
-        throw new Error(`PDFium error ${pdfium._FPDF_GetLastError()} at page index ${pageIndex}.`);
-      }
-      return this.drawPage(page, longEdgePx);
+      if (!document)
+        throw new Error(`PDFium cannot open the PDF: error ${pdfium._FPDF_GetLastError()}.`);
+      return read(document);
     } finally {
-      pdfium._FPDF_ClosePage(page);
       pdfium._FPDF_CloseDocument(document);
       pdfium.wasmExports.free(pdfPointer);
     }

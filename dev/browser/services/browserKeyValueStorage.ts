@@ -1,0 +1,21 @@
+import * as idb from 'idb-keyval';
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
+import { assertValueFits } from '../../shared/storageRules';
+import { assertFreeSpace, RECORD_DATABASE } from './databases';
+
+export const browserKeyValueStorage: KeyValueStorage = {
+  getAllKeys: () => idb.keys<string>(RECORD_DATABASE),
+
+  async getMany(keys) {
+    const values = await idb.getMany<string | undefined>(keys, RECORD_DATABASE);
+    return Object.fromEntries(keys.map((key, index) => [key, values[index] ?? null]));
+  },
+
+  async setItem(key, value) {
+    assertFreeSpace();
+    assertValueFits(key, value);
+    await idb.set(key, value, RECORD_DATABASE);
+  },
+
+  removeMany: keys => idb.delMany(keys, RECORD_DATABASE),
+};

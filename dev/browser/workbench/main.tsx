@@ -1,0 +1,6 @@
+import '@fontsource-variable/inter';
+import './workbench.css';
+import { createRoot } from 'react-dom/client';
+import { Workbench } from './Workbench';
+
+createRoot(document.getElementById('root')!).render(<Workbench />);

@@ -1,0 +1,3 @@
+import type { Scenario } from '../Scenario';
+
+export const scenarios: Scenario[] = [{ 'home-empty': app => app.waitForText('Platen') }];
