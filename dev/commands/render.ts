@@ -10,11 +10,12 @@ import type { Asset } from '@/printing/asset';
 import { buildPrintFile } from '@/printing/buildPrintFile';
 import { importFiles } from '@/printing/importFiles';
 import { loadSourcePages } from '@/printing/loadSourcePages';
-import { RENDER_FAILED_MESSAGE, UNREADABLE_FILE_MESSAGE } from '@/printing/messages';
+import { RENDER_FAILED_MESSAGE, toImportError } from '@/printing/messages';
 import { applyPageRange } from '@/printing/pageChoices';
 import { PrintOptionsSchema, type PrintOptions } from '@/printing/printOptions';
 import { createIncomingFile } from '../node/createIncomingFile';
 import { createNodeServices, type NodeServices } from '../node/createNodeServices';
+import { resolveArgumentPath } from '../node/resolveArgumentPath';
 
 const USAGE = `Usage: npm run --silent render -- --output-file FILE [OPTION]... INPUT...
   --per-sheet 1|2|4    --copies 1..99    --color color|mono    --duplex
@@ -67,11 +68,6 @@ function parseArguments(): RenderArguments {
   };
 }
 
-/** npm runs a script in the project root and names the caller's directory in INIT_CWD. */
-function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', argument);
-}
-
 /** A .txt file takes the route of Import .txt, and any other file that of Documents. */
 async function importInput(
   services: NodeServices,
@@ -100,9 +96,9 @@ async function importInputs(
     try {
       assets.push(...(await importInput(services, inputFile, { jobAssets: assets, encoding })));
     } catch (cause) {
-      const error = toUserError(cause, UNREADABLE_FILE_MESSAGE);
-      const hint = error instanceof UnknownEncodingError ? 'Pass --encoding LABEL.' : error.hint;
-      console.error(`${path.basename(inputFile)}: ${error.message}. ${hint ?? String(cause)}`);
+      const error = toImportError(cause);
+      console.error(`${path.basename(inputFile)}: ${String(cause)}`);
+      if (error instanceof UnknownEncodingError) console.error('Pass --encoding LABEL.');
       errors.push(error);
     }
   }

@@ -5,19 +5,12 @@ import {
   PDFStream,
   concatTransformationMatrix,
   drawObject,
+  type PDFObject,
   type PDFOperator,
 } from '@cantoo/pdf-lib';
 import { getBoundingBox, getRectCorners } from '@/core/polygon';
 import type { Annotation } from './annotation';
-import {
-  findOwner,
-  getBox,
-  getDictionary,
-  getEntry,
-  getName,
-  getNumbers,
-  type Box,
-} from './dictionaryValues';
+import { getBox, getDictionary, getEntry, getName, getNumbers, type Box } from './dictionaryValues';
 import { getButtonState } from './fields/fieldValues';
 import { readDefaultAppearance } from './text/defaultAppearance';
 import { findFormFont } from './text/selectFont';
@@ -52,10 +45,11 @@ function findAppearanceReference(annotation: Annotation): PDFRef | undefined {
 }
 
 /** Without /AS, a button shows its value and any other annotation its only state. */
-function selectState({ dictionary, subtype }: Annotation, states: PDFDict): unknown {
+function selectState({ dictionary, subtype }: Annotation, states: PDFDict): PDFObject | undefined {
   const stateNames = states.keys();
   const stateName = subtype === 'Widget' ? getButtonState(dictionary) : getName(dictionary, 'AS');
-  if (stateName === undefined) return stateNames.length === 1 && states.get(stateNames[0]);
+  if (stateName === undefined)
+    return stateNames.length === 1 ? states.get(stateNames[0]) : undefined;
   const key = stateNames.find(name => name.decodeText() === stateName);
   return key && states.get(key);
 }
@@ -79,15 +73,14 @@ function convertToFormXObject(appearance: PDFDict, box: Box, annotation: Annotat
   appearance.delete(PDFName.of('Group'));
 }
 
-function resolveResources(appearance: PDFDict, annotation: Annotation): PDFDict {
+function resolveResources(appearance: PDFDict, annotation: Annotation): PDFObject {
   const { form, overlay, subtype } = annotation;
-  const resources =
-    getDictionary(appearance, 'Resources') ??
-    (subtype === 'Widget' ? getDictionary(form, 'DR') : undefined) ??
-    getDictionary(findOwner(overlay.page.node, 'Resources'), 'Resources') ??
-    appearance.context.obj({});
-  const usesDefaultFont = subtype === 'Widget' || subtype === 'FreeText';
-  return usesDefaultFont ? addDefaultFont(resources, annotation) : resources;
+  const resources = getDictionary(appearance, 'Resources');
+  const emptyResources = appearance.context.obj({});
+  if (subtype === 'Widget' || subtype === 'FreeText') {
+    return addDefaultFont(resources ?? getDictionary(form, 'DR') ?? emptyResources, annotation);
+  }
+  return resources ?? overlay.page.node.get(PDFName.Resources) ?? emptyResources;
 }
 
 /** Form fillers often name the font of /DA in the stream and leave it out of its resources. */
