@@ -40,6 +40,10 @@ export default defineConfig({
     // The scanner cannot see imports that an excluded package or the JSX transform makes.
     include: ['react-native-svg', 'nativewind/jsx-runtime', 'nativewind/jsx-dev-runtime'],
   },
-  build: { rolldownOptions: { input: resolvePath('dev/browser/app.html') } },
+  build: {
+    rolldownOptions: {
+      input: ['index.html', 'app.html'].map(page => resolvePath(`dev/browser/${page}`)),
+    },
+  },
   server: { host: '127.0.0.1' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import type { CameraService, CameraStatus, CameraViewProps } from '@/services/CameraService';
 import type { IncomingFile } from '@/services/FileStorage';
 
@@ -27,7 +27,8 @@ export function createScriptedCamera(): ScriptedCamera {
 
   function CameraView({ ref, isActive, isTorchOn, onStatusChange }: CameraViewProps): null {
     useImperativeHandle(ref, () => ({ takePhoto, focusAt }));
-    useEffect(() => onStatusChange(camera.status), [onStatusChange]);
+    const reportStatus = useEffectEvent(onStatusChange);
+    useEffect(() => void reportStatus(camera.status), []);
     useEffect(() => {
       camera.viewState = { isActive, isTorchOn };
       return () => {

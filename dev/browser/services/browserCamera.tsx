@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { CameraService, CameraStatus, CameraViewProps } from '@/services/CameraService';
 import type { IncomingFile } from '@/services/FileStorage';
@@ -59,7 +59,8 @@ function CameraView({
   const { captureCount, diskPhoto } = useStore(sceneStore);
   const status = STATUSES[cameraHardware];
   useImperativeHandle(ref, () => ({ takePhoto, focusAt: () => Promise.resolve() }));
-  useEffect(() => onStatusChange(status), [onStatusChange, status]);
+  const reportStatus = useEffectEvent(onStatusChange);
+  useEffect(() => void reportStatus(status), [status]);
   if (!isActive || status.state !== 'ready') return null;
   return (
     <img

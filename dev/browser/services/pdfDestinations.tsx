@@ -1,12 +1,12 @@
 import type { StoragePath } from '@/services/FileStorage';
 import type { PrintDialog, PrintResult } from '@/services/PrintDialog';
 import type { ShareSheet } from '@/services/ShareSheet';
+import type { PdfPreview } from '../sheets/PdfPages';
 import { PdfShareSheet } from '../sheets/PdfShareSheet';
 import { PrintSheet } from '../sheets/PrintSheet';
 import { showSheet } from '../sheets/showSheet';
 import type { BrowserFileStorage } from './BrowserFileStorage';
 import { countPdfPages, renderPdfPage } from './browserPdfium';
-import type { PdfPreview } from '../sheets/PdfPages';
 
 const MAX_PREVIEW_PAGE_COUNT = 12;
 const PREVIEW_LONG_EDGE_PX = 480;
@@ -20,7 +20,8 @@ async function createPreview(
   const pages = Array.from({ length: Math.min(pageCount, MAX_PREVIEW_PAGE_COUNT) }, (_, index) =>
     renderPdfPage(pdf, index, PREVIEW_LONG_EDGE_PX),
   );
-  return { uri: fileStorage.getUri(path), pageCount, pages: await Promise.all(pages) };
+  // Its own URL, because the app deletes the file before the browser starts a download.
+  return { uri: URL.createObjectURL(pdf), pageCount, pages: await Promise.all(pages) };
 }
 
 export function createPrintDialog(fileStorage: BrowserFileStorage): PrintDialog {
