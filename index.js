@@ -1,0 +1,9 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,0 +1,13 @@
+import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import type { HapticEffect, Haptics } from '@/services/Haptics';
+
+const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
+  selection: HapticFeedbackTypes.selection,
+  impact: HapticFeedbackTypes.impactMedium,
+  success: HapticFeedbackTypes.notificationSuccess,
+  error: HapticFeedbackTypes.notificationError,
+};
+
+export const haptics: Haptics = {
+  playEffect: effect => trigger(FEEDBACK_TYPES[effect]),
+};
