@@ -74,7 +74,7 @@ async function importInput(
   inputFile: string,
   { jobAssets, encoding }: { jobAssets: Asset[]; encoding: string | undefined },
 ): Promise<Asset[]> {
-  const file = await createIncomingFile(inputFile);
+  const file = createIncomingFile(inputFile);
   if (path.extname(inputFile).toLowerCase() === '.txt') {
     const { text } = await importText(services, file, encoding);
     return [await createNoteAsset(services, { title: '', body: text })];

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { deleteOnFailure } from '@/core/fileCleanup';
 import type { StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
@@ -14,16 +14,14 @@ export interface JpegRequest extends PixelSize {
   quality: number;
 }
 
-const READ_TIMEOUT_MS = 30_000;
-
 /** Loads the image at `path`, upright, for the duration of `operation`. */
 export async function withImage<Result>(
-  services: ImagingServices,
+  { fileStorage, skia }: ImagingServices,
   path: StoragePath,
   operation: (image: SkImage) => Result | Promise<Result>,
 ): Promise<Result> {
-  const data = await readData(services, path);
-  const image = services.skia.Image.MakeImageFromEncoded(data);
+  const data = await skia.Data.fromURI(fileStorage.getUri(path));
+  const image = skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new Error(`Skia cannot decode ${path}.`);
   try {
@@ -67,21 +65,4 @@ export async function drawToJpeg(
   } finally {
     image.dispose();
   }
-}
-
-/** On Android, `Data.fromURI` never settles for a file that it cannot open. */
-async function readData(
-  { fileStorage, skia }: ImagingServices,
-  path: StoragePath,
-): Promise<SkData> {
-  if (!(await fileStorage.exists(path))) throw new Error(`The image ${path} does not exist.`);
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Reading ${path} timed out after ${READ_TIMEOUT_MS} ms.`)),
-      READ_TIMEOUT_MS,
-    );
-    skia.Data.fromURI(fileStorage.getUri(path))
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
 }

@@ -1,10 +1,11 @@
 import type { Task } from '@/core/task';
 import type { StoragePath } from '@/services/FileStorage';
 import { createExportFileName } from './exportFileName';
+import type { PrintPage } from './pages';
 import type { PrintContent } from './printJob';
 import type { PrintOptions } from './printOptions';
 import { getPrintImage, rasterizePlacement } from './printRaster';
-import type { PageImage, PageImageServices } from './renderPageImage';
+import { renderPageImage, type PageImage, type PageImageServices } from './renderPageImage';
 import type { PagePlacement } from './sheetLayout';
 import { loadLayout, writeLayoutFile } from './writeLayoutFile';
 
@@ -16,12 +17,12 @@ export interface ExportedPdf {
 
 const TARGET_SCAN_PAGE_BYTE_COUNT = 400_000;
 
-/** Tried in order until a scanned page is small enough. Body text is legible at the last. */
+/** Tried in order until a scanned page is small enough: about 200 dpi on A4, then 150 dpi. */
 const SCAN_COMPRESSION_STEPS = [
-  { dpi: 200, quality: 70 },
-  { dpi: 200, quality: 45 },
-  { dpi: 150, quality: 45 },
-  { dpi: 150, quality: 30 },
+  { longEdgePx: 2340, quality: 70 },
+  { longEdgePx: 2340, quality: 50 },
+  { longEdgePx: 1760, quality: 50 },
+  { longEdgePx: 1760, quality: 30 },
 ];
 
 /** Writes one copy of the previewed sheets for sharing, with nothing of an excluded page. */
@@ -39,10 +40,10 @@ export async function exportPdf(
 
   const getPlacementImage = (placement: PagePlacement): Promise<PageImage | undefined> => {
     const { asset } = placement.page;
-    if (asset.kind === 'scanPage') return compressScanPage(services, placement, color, task);
+    if (asset.kind === 'scanPage') return compressScanPage(services, placement.page, color, task);
     // PDF pages can share resources, so a vector page could carry an excluded page's content.
     return asset.mime === 'application/pdf' && partialAssetIds.has(asset.id)
-      ? rasterizePlacement(services, placement, { color }, task)
+      ? rasterizePlacement(services, placement, color, task)
       : getPrintImage(services, placement, color, task);
   };
 
@@ -52,13 +53,13 @@ export async function exportPdf(
 
 async function compressScanPage(
   services: PageImageServices,
-  placement: PagePlacement,
+  page: PrintPage,
   color: PrintOptions['color'],
-  task: Task,
+  { signal }: Task,
 ): Promise<PageImage | undefined> {
   let image: PageImage | undefined;
   for (const step of SCAN_COMPRESSION_STEPS) {
-    image = await rasterizePlacement(services, placement, { color, ...step }, task);
+    image = await renderPageImage(services, page, { ...step, color, signal });
     if ((await services.fileStorage.getByteCount(image.path)) <= TARGET_SCAN_PAGE_BYTE_COUNT) break;
   }
   return image;

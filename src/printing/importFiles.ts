@@ -1,4 +1,4 @@
-import { toUserError, type UserError } from '@/core/errors';
+import type { UserError } from '@/core/errors';
 import { discardFiles } from '@/core/fileCleanup';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
@@ -8,11 +8,7 @@ import type { Services } from '@/services/Services';
 import { listAssetFiles, type Asset } from './asset';
 import { normalizeImage } from './imageImport/normalizeImage';
 import { MAX_JOB_IMAGE_COUNT } from './limits';
-import {
-  createTooManyImagesError,
-  createUnsupportedImageError,
-  UNREADABLE_FILE_MESSAGE,
-} from './messages';
+import { createTooManyImagesError, createUnsupportedImageError, toImportError } from './messages';
 import { importPdf } from './pdfImport/importPdf';
 import { withReceivedFile } from './receiveFile';
 
@@ -64,7 +60,7 @@ export async function importFiles(
         await discardImport(services, assets, files.slice(index));
         throw error;
       }
-      failures.push({ name: file.name, error: toUserError(error, UNREADABLE_FILE_MESSAGE) });
+      failures.push({ name: file.name, error: toImportError(error) });
     }
   }
   return { assets, failures };

@@ -1,5 +1,6 @@
-import { UserError } from '@/core/errors';
+import { toUserError, UserError } from '@/core/errors';
 import { formatCount } from '@/core/text';
+import { StorageFullError } from '@/services/FileStorage';
 import {
   BYTES_PER_MB,
   MAX_DECRYPTED_BYTE_COUNT,
@@ -40,6 +41,13 @@ export function createUnreadableFileError(cause?: unknown): UserError {
     hint: 'It may be empty, damaged or not fully downloaded.',
     cause,
   });
+}
+
+/** Describes any value thrown during an import. Whatever has no message of its own is unreadable. */
+export function toImportError(error: unknown): UserError {
+  return error instanceof UserError || error instanceof StorageFullError
+    ? toUserError(error, UNREADABLE_FILE_MESSAGE)
+    : createUnreadableFileError(error);
 }
 
 export function createFileTooLargeError(): UserError {

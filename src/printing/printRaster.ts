@@ -7,22 +7,16 @@ import type { PagePlacement } from './sheetLayout';
 /** Legal paper at 300 dpi. Only a page that is larger than its sheet asks for more. */
 const MAX_RASTER_LONG_EDGE_PX = 4200;
 
-export interface RasterSettings {
-  color: PrintOptions['color'];
-  dpi?: number;
-  quality?: number;
-}
-
-/** Renders the page at `dpi` of its printed size. */
+/** Renders the page at 300 dpi of its printed size. */
 export function rasterizePlacement(
   services: PageImageServices,
   { page, rect }: PagePlacement,
-  { dpi = PRINT_DPI, ...settings }: RasterSettings,
+  color: PrintOptions['color'],
   { signal }: Task,
 ): Promise<PageImage> {
-  const printedEdgePx = convertPtToPx(Math.max(rect.width, rect.height), dpi);
+  const printedEdgePx = convertPtToPx(Math.max(rect.width, rect.height), PRINT_DPI);
   const longEdgePx = Math.min(printedEdgePx, MAX_RASTER_LONG_EDGE_PX);
-  return renderPageImage(services, page, { ...settings, longEdgePx, signal });
+  return renderPageImage(services, page, { longEdgePx, color, signal });
 }
 
 /**
@@ -37,7 +31,7 @@ export async function getPrintImage(
 ): Promise<PageImage | undefined> {
   const { asset } = placement.page;
   if (color === 'mono' || asset.mime === 'text/plain') {
-    return rasterizePlacement(services, placement, { color }, task);
+    return rasterizePlacement(services, placement, color, task);
   }
   if (asset.mime === 'application/pdf') return undefined;
   return { path: asset.uri, widthPx: asset.widthPx, heightPx: asset.heightPx };

@@ -132,11 +132,15 @@ function renderPage(
     return renderNotePage(services, page.note.page, { destination, longEdgePx, color });
   if (color === 'color') return renderInColor(services, page, { destination, longEdgePx, quality });
 
+  const { asset } = page;
+  const grayRequest = { destination, quality, colorMatrix: GRAYSCALE_MATRIX };
+  if (asset.mime === 'image/jpeg' && Math.max(asset.widthPx, asset.heightPx) <= longEdgePx) {
+    return redrawImage(services, { ...grayRequest, source: asset.uri });
+  }
   return withTemporaryFile(services.fileStorage, 'jpg', async colorPath => {
     const colorRequest = { destination: colorPath, longEdgePx, quality: INTERMEDIATE_QUALITY };
     await renderInColor(services, page, colorRequest);
-    const colorMatrix = GRAYSCALE_MATRIX;
-    return redrawImage(services, { source: colorPath, destination, quality, colorMatrix });
+    return redrawImage(services, { ...grayRequest, source: colorPath });
   });
 }
 

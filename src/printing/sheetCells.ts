@@ -8,7 +8,7 @@ import type { Orientation } from './sheetLayout';
 
 type PerSheet = PrintOptions['perSheet'];
 
-export const IMAGE_MARGIN_PT = convertMmToPt(6);
+const IMAGE_MARGIN_PT = convertMmToPt(6);
 
 export function getPaperSize(paper: PaperName, orientation: Orientation): Size {
   const { widthPt, heightPt } = PAPERS[paper];

@@ -1,4 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import { yieldToUi, type Task } from '@/core/task';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 
 /** Resolves a view of `byteCount` bytes from `start`, or fewer at the end of the file. */
@@ -6,11 +7,22 @@ export type ByteReader = (start: number, byteCount: number) => Promise<DataView>
 
 const WINDOW_BYTE_COUNT = 4096;
 
+/** Far more than any real header needs. It stops a parser that walks through a zero-filled file. */
+const MAX_READ_COUNT = 20_000;
+
 /** Reads ahead, so that neighbouring small reads cost one native call. */
-export function createByteReader(fileStorage: FileStorage, path: StoragePath): ByteReader {
+export function createByteReader(
+  fileStorage: FileStorage,
+  path: StoragePath,
+  task: Task,
+): ByteReader {
+  let readCount = 0;
   let windowStart = 0;
   let windowBytes: Uint8Array = new Uint8Array(0);
   return async (start, byteCount) => {
+    if (++readCount > MAX_READ_COUNT)
+      throw new Error(`${path} needs over ${MAX_READ_COUNT} reads.`);
+    await yieldToUi(task);
     if (start < windowStart || start + byteCount > windowStart + windowBytes.length) {
       const end = start + Math.max(byteCount, WINDOW_BYTE_COUNT);
       windowBytes = fromBase64(await fileStorage.readBase64(path, start, end));

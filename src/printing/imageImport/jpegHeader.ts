@@ -1,4 +1,3 @@
-import { yieldToUi, type Task } from '@/core/task';
 import { hasText, type ByteReader } from './byteReader';
 import { CM_PER_INCH, type ImageHeader } from './imageHeader';
 
@@ -20,13 +19,12 @@ const EXIF_UNIT_CM = 3;
 const EXIF_ENTRY_BYTE_COUNT = 12;
 
 /** Walks the segments before the first scan. Throws if the file ends before it. */
-export async function readJpegHeader(read: ByteReader, task: Task): Promise<ImageHeader> {
+export async function readJpegHeader(read: ByteReader): Promise<ImageHeader> {
   let frame: DataView | undefined;
   let jfifDpi: number | undefined;
   let exifDpi: number | undefined;
   let offset = 2;
   for (;;) {
-    await yieldToUi(task);
     const segment = await read(offset, 4);
     const marker = segment.getUint8(1);
     if (segment.getUint8(0) !== MARKER_PREFIX || marker === MARKER_PREFIX) {

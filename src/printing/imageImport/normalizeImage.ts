@@ -1,4 +1,3 @@
-import { toUserError } from '@/core/errors';
 import { discardFiles, withTemporaryFile } from '@/core/fileCleanup';
 import type { Size } from '@/core/geometry';
 import { createDetachedTask, TaskCancelledError, yieldToUi, type Task } from '@/core/task';
@@ -12,7 +11,7 @@ import {
   createTooManyPixelsError,
   createUnreadableFileError,
   createUnsupportedFileError,
-  UNREADABLE_FILE_MESSAGE,
+  toImportError,
 } from '../messages';
 import { withReceivedFile } from '../receiveFile';
 import { getPhysicalSize, PRINT_DPI } from '../resolution';
@@ -59,7 +58,7 @@ export async function normalizeImage(
     return { ...size, actualSize: getActualSize(header, size) };
   } catch (error) {
     await discardFiles(services.fileStorage, [request.destination]);
-    throw error instanceof TaskCancelledError ? error : toUserError(error, UNREADABLE_FILE_MESSAGE);
+    throw error instanceof TaskCancelledError ? error : toImportError(error);
   }
 }
 

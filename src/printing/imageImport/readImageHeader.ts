@@ -1,4 +1,4 @@
-import { yieldToUi, type Task } from '@/core/task';
+import type { Task } from '@/core/task';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import type { ImageType } from '../fileType';
 import { createByteReader, findText, hasText, type ByteReader } from './byteReader';
@@ -12,7 +12,7 @@ const PNG_UNIT_METRE = 1;
 const HEIF_METADATA_BYTE_COUNT = 64 * 1024;
 const TERMINATOR_WINDOW_BYTE_COUNT = 16 * 1024;
 
-const HEADER_READERS: Record<ImageType, (read: ByteReader, task: Task) => Promise<ImageHeader>> = {
+const HEADER_READERS: Record<ImageType, (read: ByteReader) => Promise<ImageHeader>> = {
   jpeg: readJpegHeader,
   png: readPngHeader,
   gif: readGifHeader,
@@ -26,7 +26,7 @@ export function readImageHeader(
   { path, type }: { path: StoragePath; type: ImageType },
   task: Task,
 ): Promise<ImageHeader> {
-  return HEADER_READERS[type](createByteReader(fileStorage, path), task);
+  return HEADER_READERS[type](createByteReader(fileStorage, path, task));
 }
 
 /**
@@ -40,19 +40,18 @@ export async function isImageComplete(
 ): Promise<boolean> {
   if (!terminator) return true;
   const { text, dataOffset } = terminator;
-  const read = createByteReader(fileStorage, path);
+  const read = createByteReader(fileStorage, path, task);
   let end = await fileStorage.getByteCount(path);
   while (end > dataOffset) {
     const start = Math.max(dataOffset, end - TERMINATOR_WINDOW_BYTE_COUNT);
     // The windows overlap, so that a terminator across their boundary is found.
     if (findText(await read(start, end - start + text.length), text) !== -1) return true;
     end = start;
-    await yieldToUi(task);
   }
   return false;
 }
 
-async function readPngHeader(read: ByteReader, task: Task): Promise<ImageHeader> {
+async function readPngHeader(read: ByteReader): Promise<ImageHeader> {
   let offset = PNG_SIGNATURE_BYTE_COUNT;
   const firstChunk = await read(offset, 16);
   if (!hasText(firstChunk, 4, 'IHDR')) throw new Error('The first PNG chunk is not IHDR.');
@@ -60,7 +59,6 @@ async function readPngHeader(read: ByteReader, task: Task): Promise<ImageHeader>
   for (let chunk = firstChunk; !hasText(chunk, 4, 'IDAT'); chunk = await read(offset, 17)) {
     if (hasText(chunk, 4, 'pHYs')) dpi = parsePngDpi(chunk);
     offset += chunk.getUint32(0) + PNG_CHUNK_OVERHEAD_BYTE_COUNT;
-    await yieldToUi(task);
   }
   return {
     widthPx: firstChunk.getUint32(8),

@@ -140,6 +140,15 @@ describe('bad images', () => {
     expect(getReadByteCount()).toBeLessThan(10_000);
   });
 
+  test.each(['jpeg', 'png'] as const)('a zero-filled %s is refused early', async format => {
+    const start = (await createTestImage({ format })).subarray(0, 33);
+    const getReadByteCount = trackReadByteCount(services);
+    await expect(normalize(Buffer.concat([start, Buffer.alloc(5e6)]))).rejects.toThrow(
+      'File could not be read',
+    );
+    expect(getReadByteCount()).toBeLessThan(500_000);
+  });
+
   test('a JPEG followed by the video of a motion photo is accepted', async () => {
     const motionPhoto = Buffer.concat([await createTestImage(), Buffer.alloc(100_000, 'mdat')]);
     expect(await normalize(motionPhoto)).toMatchObject({ widthPx: 400 });
