@@ -5,6 +5,7 @@ import { createFileReferences, type FileReferences } from './fileReferences';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createNotesStore, type NotesStore } from './notesStore';
 import { createRecordStore, type RecordStore } from './recordStore';
+import { createScansStore, type ScansStore } from './scansStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 export interface AppStores {
@@ -15,6 +16,7 @@ export interface AppStores {
   drafts: DraftsStore;
   history: HistoryStore;
   notes: NotesStore;
+  scans: ScansStore;
 }
 
 export function createAppStores(services: Services): AppStores {
@@ -31,5 +33,6 @@ export function createAppStores(services: Services): AppStores {
     drafts: createDraftsStore(dependencies, settings),
     history,
     notes: createNotesStore(dependencies),
+    scans: createScansStore(dependencies, history),
   };
 }

@@ -9,6 +9,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     stores.entitlement.getState().loadEntitlement(),
     stores.history.getState().loadHistory(),
     stores.notes.getState().loadSummaries(),
+    stores.scans.getState().loadScans(),
   ]);
   await deleteLeftoverFiles(services, stores);
   return stores;

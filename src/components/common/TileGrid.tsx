@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const SCREEN_PADDING = 16;
+const TILE_GAP = 12;
+const MIN_TILE_WIDTH = 136;
+const PREFERRED_TILE_WIDTH = 180;
+/** Tiles widen with the font scale up to this factor, so that their labels still fit. */
+const MAX_TILE_SCALE = 1.5;
+
+interface TileGridProps<Item> {
+  items: readonly Item[];
+  renderTile: (item: Item, index: number, tileWidth: number) => ReactElement;
+  header?: ReactElement;
+  bottomPadding?: number;
+}
+
+function useColumns(): { columnCount: number; tileWidth: number } {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const rowWidth = width - insets.left - insets.right - 2 * SCREEN_PADDING + TILE_GAP;
+  const tileScale = Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE);
+  const countColumns = (tileWidth: number): number => rowWidth / (tileWidth * tileScale + TILE_GAP);
+  const columnCount = Math.max(
+    1,
+    Math.min(
+      Math.round(countColumns(PREFERRED_TILE_WIDTH)),
+      Math.floor(countColumns(MIN_TILE_WIDTH)),
+    ),
+  );
+  return { columnCount, tileWidth: rowWidth / columnCount - TILE_GAP };
+}
+
+/** A virtualised grid across the screen, with as many columns as suit its width. */
+export function TileGrid<Item extends { id: string }>({
+  items,
+  renderTile,
+  header,
+  bottomPadding = TILE_GAP,
+}: TileGridProps<Item>): ReactElement {
+  const { columnCount, tileWidth } = useColumns();
+  return (
+    <FlatList
+      // FlatList cannot change `numColumns` while it is mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View style={{ width: tileWidth + TILE_GAP, padding: TILE_GAP / 2 }}>
+          {renderTile(item, index, tileWidth)}
+        </View>
+      )}
+      ListHeaderComponent={header && <View style={{ padding: TILE_GAP / 2 }}>{header}</View>}
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_PADDING - TILE_GAP / 2,
+        paddingBottom: bottomPadding,
+      }}
+      initialNumToRender={4}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

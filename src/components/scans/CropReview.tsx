@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCropReview } from '@/hooks/scans/useCropReview';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { ScanDestination } from '@/navigation/routes';
+import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
+import { AppText } from '../common/AppText';
+import { BottomBar } from '../common/BottomBar';
+import { Button } from '../common/Button';
+import { TileGrid } from '../common/TileGrid';
+import { ReviewTile } from './ReviewTile';
+
+interface CropReviewProps {
+  scan: ScanDoc;
+  destination: ScanDestination;
+}
+
+export function CropReview({ scan, destination }: CropReviewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const review = useCropReview(scan, destination);
+  return (
+    <>
+      <TileGrid
+        items={review.items}
+        header={
+          <AppText tone="muted" className="text-center">
+            Each page is cropped to its outline. Tap a page to adjust it.
+          </AppText>
+        }
+        renderTile={(item, _, width) => (
+          <ReviewTile
+            item={item}
+            name={formatPageName(scan.kind, item.pageIndex)}
+            width={width}
+            onPress={() =>
+              navigation.push('ScanEdit', { scanId: scan.id, pageIndex: item.pageIndex })
+            }
+          />
+        )}
+      />
+      <BottomBar>
+        <View className="flex-row gap-3">
+          <Button
+            label="Don’t crop"
+            variant="secondary"
+            onPress={review.keepWholePhotos}
+            className="flex-1"
+          />
+          <Button
+            label="Crop all"
+            isBusy={review.isDetecting}
+            onPress={review.acceptCrops}
+            className="flex-1"
+          />
+        </View>
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Crop from 'lucide-react-native/icons/crop';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Scan from 'lucide-react-native/icons/scan';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { EditorTools } from '@/hooks/scans/useEditorTools';
+import { ToolButton } from './ToolButton';
+
+export function EditorToolbar({ tools }: { tools: EditorTools }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName="grow px-1"
+    >
+      <ToolButton icon={Crop} label="Crop" isOn={tools.isCropping} onPress={tools.toggleCrop} />
+      <ToolButton
+        icon={Scan}
+        label="Straighten"
+        isOn={tools.isStraightened}
+        onPress={tools.toggleStraighten}
+      />
+      <ToolButton icon={RotateCw} label="Rotate" onPress={tools.rotatePage} />
+      <ToolButton icon={Camera} label="Retake" onPress={tools.retakePage} />
+      <ToolButton icon={Trash} label="Delete page" onPress={tools.deletePage} />
+    </ScrollView>
+  );
+}

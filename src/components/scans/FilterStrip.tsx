@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { Size } from '@/core/geometry';
+import { useEditedImage } from '@/hooks/scans/useEditedImage';
+import { SCAN_FILTERS, type PageEdit, type ScanFilter } from '@/scanning/pageEdit';
+import type { ScanPage } from '@/scanning/scanDoc';
+import { useServices } from '@/services/ServicesContext';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { RotatedImage } from './RotatedImage';
+
+const FILTER_LABELS: Record<ScanFilter, string> = {
+  original: 'Original',
+  document: 'Document',
+  grayscale: 'Grayscale',
+  bw: 'Black & White',
+  enhanced: 'Enhanced',
+};
+
+const THUMBNAIL_LONG_EDGE_PX = 240;
+const THUMBNAIL_SIZE: Size = { width: 54, height: 64 };
+/** For a small phone, where the page needs the space. */
+const COMPACT_THUMBNAIL_SIZE: Size = { width: 44, height: 40 };
+const COMPACT_MAX_WINDOW_HEIGHT = 700;
+
+interface FilterStripProps {
+  page: ScanPage;
+  edit: PageEdit;
+  onSelect: (filter: ScanFilter) => void;
+}
+
+export function FilterStrip(props: FilterStripProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Filter"
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName="grow px-1"
+    >
+      {SCAN_FILTERS.map(filter => (
+        <FilterChoice key={filter} filter={filter} {...props} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function FilterChoice({
+  page,
+  edit,
+  filter,
+  onSelect,
+}: FilterStripProps & { filter: ScanFilter }): ReactElement {
+  const { haptics } = useServices();
+  const { image } = useEditedImage(page.previewUri, { ...edit, filter }, THUMBNAIL_LONG_EDGE_PX);
+  const isCompact = useWindowDimensions().height <= COMPACT_MAX_WINDOW_HEIGHT;
+  const size = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+  const isSelected = filter === edit.filter;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={FILTER_LABELS[filter]}
+      aria-checked={isSelected}
+      onPress={() => {
+        haptics.playEffect('selection');
+        onSelect(filter);
+      }}
+      className="grow items-center gap-1 px-0.5 py-1"
+    >
+      <View
+        className={`rounded-xl border-2 p-0.5 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+      >
+        <View className="overflow-hidden rounded-lg bg-control" style={size}>
+          {image && (
+            <RotatedImage
+              path={image.path}
+              rotation={edit.rotation}
+              size={size}
+              resizeMode="cover"
+            />
+          )}
+        </View>
+      </View>
+      <AppText variant="caption" tone={isSelected ? 'accent' : 'muted'} className="font-medium">
+        {FILTER_LABELS[filter]}
+      </AppText>
+    </Touchable>
+  );
+}

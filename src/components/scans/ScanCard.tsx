@@ -1,0 +1,58 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatRelativeDay } from '@/core/dates';
+import { formatCount } from '@/core/text';
+import type { ScanDoc } from '@/scanning/scanDoc';
+import type { Clock } from '@/services/Clock';
+import { useServices } from '@/services/ServicesContext';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
+import { PageThumbnail } from './PageThumbnail';
+
+/** Returns text such as "2 pages · Today". */
+export function describeScan(clock: Clock, scan: ScanDoc): string {
+  return `${formatCount(scan.pages.length, 'page')} · ${formatRelativeDay(clock, scan.createdAt)}`;
+}
+
+interface ScanCardProps {
+  scan: ScanDoc;
+  width: number;
+  onOpen: () => void;
+  onOpenMenu: () => void;
+}
+
+export function ScanCard({ scan, width, onOpen, onOpenMenu }: ScanCardProps): ReactElement {
+  const description = describeScan(useServices().clock, scan);
+  return (
+    <Card className="grow">
+      <Touchable
+        aria-label={`${scan.title}, ${description}`}
+        onPress={onOpen}
+        onLongPress={onOpenMenu}
+        className="grow"
+      >
+        <PageThumbnail page={scan.pages[0]} bounds={{ width, height: width }} />
+        <View className="py-2.5 pl-3 pr-9">
+          <AppText numberOfLines={2} className="font-semibold">
+            {scan.title}
+          </AppText>
+          <AppText variant="footnote" tone="muted">
+            {description}
+          </AppText>
+        </View>
+      </Touchable>
+      <View className="absolute right-0" style={{ top: width + 7 }}>
+        <IconButton
+          icon={Ellipsis}
+          label={`More for ${scan.title}`}
+          tone="muted"
+          size={20}
+          onPress={onOpenMenu}
+        />
+      </View>
+    </Card>
+  );
+}

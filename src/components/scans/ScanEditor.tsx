@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useEditorExits } from '@/hooks/scans/useEditorExits';
+import { useEditorTools } from '@/hooks/scans/useEditorTools';
+import { usePageEditor } from '@/hooks/scans/usePageEditor';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
+import { BackButton } from '../common/BackButton';
+import { Button } from '../common/Button';
+import { MeasuredView } from '../common/MeasuredView';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { TextButton } from '../common/TextButton';
+import { CropStage } from './CropStage';
+import { EditorHints } from './EditorHints';
+import { EditorToolbar } from './EditorToolbar';
+import { FilterStrip } from './FilterStrip';
+import { PageStepper } from './PageStepper';
+import { ResultStage } from './ResultStage';
+import { ScanBottomBar } from './ScanBottomBar';
+import { StageLayout } from './StageLayout';
+
+interface ScanEditorProps {
+  scan: ScanDoc;
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+}
+
+export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): ReactElement {
+  const editor = usePageEditor(scan, scan.pages[pageIndex]);
+  const tools = useEditorTools(scan, pageIndex, editor);
+  const exits = useEditorExits(scan.id, editor);
+  const { page, edit } = editor;
+
+  const pageName = formatPageName(scan.kind, pageIndex);
+  const title = scan.kind === 'idCard' ? pageName : `${pageName} of ${scan.pages.length}`;
+  useAnnouncement(title);
+
+  const header = (
+    <ScreenHeader
+      title={title}
+      left={<BackButton />}
+      right={<TextButton label="Save" onPress={exits.saveAndClose} />}
+    />
+  );
+  const stage = (
+    <MeasuredView>
+      {bounds => (
+        <View key={page.id} className="flex-1 items-center justify-center">
+          {tools.isCropping ? (
+            <CropStage
+              page={page}
+              edit={edit}
+              bounds={bounds}
+              onQuadChange={quad => editor.changeEdit({ quad })}
+            />
+          ) : (
+            <ResultStage page={page} edit={edit} bounds={bounds} />
+          )}
+        </View>
+      )}
+    </MeasuredView>
+  );
+  const controls = (
+    <>
+      <ScrollView
+        className="grow-0"
+        alwaysBounceVertical={false}
+        contentContainerClassName="w-full max-w-readable self-center"
+      >
+        <PageStepper pageIndex={pageIndex} pageCount={scan.pages.length} onChange={onPageChange}>
+          <EditorHints
+            kind={scan.kind}
+            editor={editor}
+            isCropping={tools.isCropping}
+            onStraighten={tools.toggleStraighten}
+          />
+        </PageStepper>
+        <FilterStrip key={page.id} page={page} edit={edit} onSelect={tools.selectFilter} />
+        <EditorToolbar tools={tools} />
+      </ScrollView>
+      <ScanBottomBar scan={scan} onAddPage={exits.saveAndAddPage}>
+        <Button label="Done" onPress={exits.saveAndPrint} className="flex-1" />
+      </ScanBottomBar>
+    </>
+  );
+  return <StageLayout header={header} stage={stage} controls={controls} />;
+}
