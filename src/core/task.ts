@@ -11,6 +11,12 @@ export interface Task {
   reportProgress(progress: Progress): void;
 }
 
+/** Runs `work` behind a progress dialog. Rejects with TaskCancelledError if the user cancels. */
+export type RunTask = <Result>(
+  title: string,
+  work: (task: Task) => Promise<Result>,
+) => Promise<Result>;
+
 export class TaskCancelledError extends Error {}
 
 /** The longest run of JavaScript between two yields. A timer costs up to one frame on a phone. */

@@ -2,13 +2,7 @@ import { useCallback } from 'react';
 import { createStore } from 'zustand';
 import { useOpenOverlay } from '@/components/overlay/OverlayProvider';
 import { ProgressDialog } from '@/components/overlay/ProgressDialog';
-import type { Progress, Task } from '@/core/task';
-
-/** Runs `work` behind a progress dialog. Rejects with TaskCancelledError if the user cancels. */
-export type RunTask = <Result>(
-  title: string,
-  work: (task: Task) => Promise<Result>,
-) => Promise<Result>;
+import type { Progress, RunTask } from '@/core/task';
 
 export function useRunTask(): RunTask {
   const openOverlay = useOpenOverlay();

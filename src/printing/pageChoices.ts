@@ -63,6 +63,6 @@ export function applyPageRange(
   });
 }
 
-function getPageKey(assetId: string, pageIndex: number): string {
+export function getPageKey(assetId: string, pageIndex: number): string {
   return `${assetId}:${pageIndex}`;
 }

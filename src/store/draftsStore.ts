@@ -3,6 +3,7 @@ import { getLocalDate } from '@/core/dates';
 import { createId } from '@/core/ids';
 import type { PrintOptions } from '@/printing/printOptions';
 import { listJobFiles, type PageChoice, type PrintJob } from '@/printing/printJob';
+import { deletePageImages } from '@/printing/renderPageImage';
 import type { SettingsStore } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -63,6 +64,8 @@ export function createDraftsStore(
       if (!draft) return;
       set({ drafts: get().drafts.filter(other => other !== draft) });
       await files.releaseFiles(listJobFiles(draft));
+      // The next launch empties the cache if this fails.
+      await deletePageImages(services.fileStorage, draft.assets).catch(() => undefined);
     },
   }));
 

@@ -1,3 +1,4 @@
+import { discardFiles } from '@/core/fileCleanup';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 
 /** Decides when an asset file can go. Drafts, jobs and scans can all refer to the same file. */
@@ -17,8 +18,8 @@ export function createFileReferences(fileStorage: FileStorage): FileReferences {
     releaseFiles: async paths => {
       const referencedPaths = new Set(referrers.flatMap(listFiles => listFiles()));
       const unreferencedPaths = [...new Set(paths)].filter(path => !referencedPaths.has(path));
-      // A file that cannot be deleted now is deleted at the next launch.
-      await Promise.allSettled(unreferencedPaths.map(path => fileStorage.deleteFile(path)));
+
+      await discardFiles(fileStorage, unreferencedPaths);
     },
   };
 }

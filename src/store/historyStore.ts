@@ -12,8 +12,8 @@ interface HistoryState {
   allowanceLedger: AllowanceLedger;
   loadHistory: () => Promise<void>;
   addJob: (job: PrintJob) => Promise<void>;
-  /** Stores the dialog's result. The result shows in History even if the write then rejects. */
-  finishJob: (jobId: string, result: Pick<PrintJob, 'status' | 'errorMessage'>) => Promise<void>;
+  /** The changes show in History even if the write then rejects. */
+  updateJob: (jobId: string, changes: Partial<PrintJob>) => Promise<void>;
   /** Removes the oldest jobs past MAX_HISTORY_LENGTH. */
   pruneHistory: () => Promise<void>;
   clearHistory: () => Promise<void>;
@@ -62,12 +62,12 @@ export function createHistoryStore({ records, files }: StoreDependencies): Histo
         set({ jobs: [job, ...get().jobs] });
       },
 
-      finishJob: async (jobId, result) => {
+      updateJob: async (jobId, changes) => {
         const job = get().jobs.find(candidate => candidate.id === jobId);
         if (!job) return;
-        const finishedJob = { ...job, ...result };
-        replaceJob(finishedJob);
-        await jobRecords.saveRecord(jobId, finishedJob);
+        const updatedJob = { ...job, ...changes };
+        replaceJob(updatedJob);
+        await jobRecords.saveRecord(jobId, updatedJob);
       },
 
       pruneHistory: () => removeJobs(get().jobs.slice(MAX_HISTORY_LENGTH)),

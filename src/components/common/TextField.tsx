@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { useTheme } from '@/theme/ThemeScope';
 import { MAX_FONT_SCALE } from './AppText';
 
-type TextFieldProps = ComponentProps<typeof TextInput> & { 'aria-label': string };
+type TextFieldProps = ComponentPropsWithRef<typeof TextInput> & { 'aria-label': string };
 
 /** A themed `TextInput` without a frame. The caller sets the text size and the padding. */
 export function TextField({ className = '', ...inputProps }: TextFieldProps): ReactElement {

@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { App } from '@/App';
+import { createNodeServices, type NodeServices } from '../../../dev/node/createNodeServices';
+
+/** Screens wait for real file and image work. */
+export const WAIT_OPTIONS = { timeout: 30_000 };
+
+/** Launches the whole app on the Node stand-ins and waits for Home. */
+export async function renderApp(services?: NodeServices): Promise<NodeServices> {
+  const appServices = services ?? (await createNodeServices());
+  render(<App services={appServices} />);
+  await findText('Platen');
+  return appServices;
+}
+
+export function findText(text: string | RegExp) {
+  return screen.findByText(text, {}, WAIT_OPTIONS);
+}
+
+export function findControl(label: string | RegExp) {
+  return screen.findByLabelText(label, {}, WAIT_OPTIONS);
+}
+
+export async function pressControl(label: string | RegExp): Promise<void> {
+  const control = await findControl(label);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Jest has no layout engine, so a test gives each `MeasuredView` its size. */
+export async function layOutMeasuredViews(width = 390, height = 320): Promise<void> {
+  for (const view of await screen.findAllByTestId('measured-view', {}, WAIT_OPTIONS)) {
+    fireEvent(view, 'layout', { nativeEvent: { layout: { width, height } } });
+  }
+}
+
+/** Calls every listener that has subscribed to React Native's mock of AppState in this test. */
+export async function changeAppState(state: AppStateStatus): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
+}

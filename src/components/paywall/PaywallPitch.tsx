@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Allowance } from '@/billing/allowance';
+import { clampValue } from '@/core/geometry';
+import { formatCount } from '@/core/text';
+import { AppText } from '../common/AppText';
+import { PaywallArtwork } from './PaywallArtwork';
+
+export function PaywallPitch({ allowance }: { allowance: Allowance }): ReactElement {
+  const { height } = useWindowDimensions();
+  const freePrints = formatCount(allowance.dailyLimit, 'free print');
+  return (
+    <View className="items-center gap-2">
+      <PaywallArtwork height={clampValue(height * 0.3 - 70, 84, 186)} />
+      <AppText role="heading" variant="display" className="text-center">
+        Print without limits
+      </AppText>
+      <AppText tone="muted" className="text-center">
+        {allowance.remainingCount === 0
+          ? `You’ve used today’s ${freePrints}. Go Premium to keep printing, or come back tomorrow.`
+          : `You get ${freePrints} a day. Go Premium to print as often as you like.`}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useSheetLayout, useSourcePages } from '@/hooks/useDraft';
+import { useSharePdf } from '@/hooks/useSharePdf';
+import { useStores } from '@/hooks/useStores';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { RENDER_FAILED_MESSAGE } from '@/printing/messages';
+import type { PrintJob } from '@/printing/printJob';
+import { AppText } from '../common/AppText';
+import { BackButton } from '../common/BackButton';
+import { IconButton } from '../common/IconButton';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { PrintOptionsPanel } from '../options/PrintOptionsPanel';
+import { PagesButton } from './PagesButton';
+import { PrintBar } from './PrintBar';
+import { SheetsPane } from './SheetsPane';
+
+/** The sheets above the options on a phone, and beside them in a wide window. */
+export function DraftPreview({ draft }: { draft: PrintJob }): ReactElement {
+  const { updateDraft } = useStores().drafts.getState();
+  const { isWide } = useWindowLayout();
+  const { runAction } = useDialogs();
+  const sharePdf = useSharePdf();
+  const sourcePages = useSourcePages(draft);
+  const layout = useSheetLayout(draft, sourcePages.value);
+
+  const pagesButton = layout && sourcePages.value && (
+    <PagesButton
+      draftId={draft.id}
+      includedCount={layout.pageCount}
+      pageCount={sourcePages.value.length}
+      isOnCard={!isWide}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title={draft.title}
+        left={<BackButton />}
+        right={
+          <IconButton
+            icon={Share}
+            label="Share as PDF"
+            isDisabled={!layout?.pageCount}
+            onPress={() => runAction(RENDER_FAILED_MESSAGE, () => sharePdf(draft))}
+          />
+        }
+      />
+      <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
+        <View className="min-h-[36%] flex-1 bg-preview">
+          <SheetsPane
+            draft={draft}
+            sourcePages={sourcePages}
+            layout={layout}
+            pagesButton={pagesButton}
+          />
+        </View>
+        <View className={`shrink bg-card ${isWide ? 'w-[376px] max-w-[60%]' : ''}`}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pt-2">
+            {isWide && (
+              <View className="min-h-11 flex-row items-center justify-between gap-3">
+                <AppText role="heading" variant="headline" className="shrink">
+                  Print options
+                </AppText>
+                {pagesButton}
+              </View>
+            )}
+            <PrintOptionsPanel
+              options={draft.options}
+              onChange={changes =>
+                updateDraft(draft.id, { options: { ...draft.options, ...changes } })
+              }
+              hasText={draft.assets.some(asset => asset.mime === 'text/plain')}
+              canScale={draft.assets.some(asset => asset.mime !== 'text/plain')}
+            />
+          </ScrollView>
+          <PrintBar draft={draft} layout={layout} />
+        </View>
+      </View>
+    </>
+  );
+}

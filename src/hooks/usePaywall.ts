@@ -1,0 +1,76 @@
+import { useCallback, useState } from 'react';
+import { TimeoutError, withTimeout } from '@/core/timeout';
+import type { Plan, PlanId } from '@/services/BillingService';
+import { useServices } from '@/services/ServicesContext';
+import { useAsyncValue } from './useAsyncValue';
+import { useStores } from './useStores';
+
+const STORE_TIMEOUT_MS = 15_000;
+
+export interface PaywallProblem {
+  message: string;
+  retry?: () => void;
+}
+
+interface Paywall {
+  plans: Plan[] | undefined;
+  pendingRequest: 'plans' | 'purchase' | 'restore' | undefined;
+  problem: PaywallProblem | undefined;
+  purchasePlan: (planId: PlanId) => void;
+  restorePurchases: () => void;
+}
+
+function describeStoreError(error: unknown): string {
+  return error instanceof TimeoutError ? 'The store is taking too long' : 'Store unavailable';
+}
+
+/** A success reaches the screen through the entitlement store, also after the timeout. */
+export function usePaywall(): Paywall {
+  const { billing } = useServices();
+  const entitlementActions = useStores().entitlement.getState();
+  const plans = useAsyncValue(
+    useCallback(() => withTimeout(billing.getPlans(), STORE_TIMEOUT_MS), [billing]),
+  );
+  const [pendingRequest, setPendingRequest] = useState<'purchase' | 'restore'>();
+  const [requestProblem, setRequestProblem] = useState<PaywallProblem>();
+
+  /** `request` resolves the message to show, if there is one. */
+  function sendRequest(
+    name: 'purchase' | 'restore',
+    request: () => Promise<string | undefined>,
+  ): void {
+    setPendingRequest(name);
+    setRequestProblem(undefined);
+    withTimeout(request(), STORE_TIMEOUT_MS)
+      .then(message => setRequestProblem(message ? { message } : undefined))
+      .catch((error: unknown) =>
+        setRequestProblem({
+          message: describeStoreError(error),
+          retry: () => sendRequest(name, request),
+        }),
+      )
+      .finally(() => setPendingRequest(undefined));
+  }
+
+  const retryPlans = (): void => {
+    setRequestProblem(undefined);
+    plans.retry();
+  };
+
+  return {
+    plans: plans.value,
+    pendingRequest: plans.isLoading ? 'plans' : pendingRequest,
+    problem: plans.error
+      ? { message: requestProblem?.message ?? describeStoreError(plans.error), retry: retryPlans }
+      : requestProblem,
+    purchasePlan: planId =>
+      sendRequest('purchase', async () => {
+        const result = await entitlementActions.purchasePlan(planId);
+        return result.status === 'declined' ? result.message : undefined;
+      }),
+    restorePurchases: () =>
+      sendRequest('restore', async () =>
+        (await entitlementActions.restorePurchases()) ? undefined : 'No subscription to restore',
+      ),
+  };
+}

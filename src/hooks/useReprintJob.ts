@@ -1,0 +1,19 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { PrintJob } from '@/printing/printJob';
+import { useDialogs } from './useDialogs';
+import { useOpenPreview } from './useOpenPreview';
+
+/** Opens the preview with a past job's pages and options, as a new job. */
+export function useReprintJob(): (job: PrintJob) => void {
+  const openPreview = useOpenPreview();
+  const { showMessage } = useDialogs();
+  return job => {
+    if (job.assets.length > 0) return openPreview(job);
+    void showMessage({
+      icon: FileX,
+      tone: 'muted',
+      title: 'This scan was deleted',
+      message: 'Its pages were removed with it. Scan them again to print another copy.',
+    });
+  };
+}
