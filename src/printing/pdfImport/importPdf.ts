@@ -1,4 +1,5 @@
 import type { PDFPageLeaf } from '@cantoo/pdf-lib';
+import { discardFiles } from '@/core/fileCleanup';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
 import type { Task } from '@/core/task';
@@ -69,7 +70,7 @@ export async function importPdf(
       createdAt: clock.getTime().toISOString(),
     };
   } catch (error) {
-    for (const uri of [normalizedUri, originalUri, indexUri]) await fileStorage.deleteFile(uri);
+    await discardFiles(fileStorage, [normalizedUri, originalUri, indexUri]);
     throw error;
   }
 }

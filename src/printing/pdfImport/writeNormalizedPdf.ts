@@ -38,7 +38,7 @@ export async function writeNormalizedPdf(
   for (const key of CATALOG_KEYS) await source.loadGraph(document.catalog.get(key));
   assertFormIsPrintable(document);
   const layers = writeLayers(document, copier);
-  let isChanged = pdf.isIrregular || source.decryptor !== undefined || layers.length > 0;
+  let isChanged = pdf.isIrregular || layers.length > 0;
 
   const indexedPages: IndexedPage[] = [];
   for (const page of pages) {

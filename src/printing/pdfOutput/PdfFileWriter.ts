@@ -1,5 +1,5 @@
 import { CHUNK_BYTE_COUNT } from '@/core/fileBytes';
-import { createFilePath } from '@/core/paths';
+import { withTemporaryFile } from '@/core/fileCleanup';
 import { yieldToUi, type Task } from '@/core/task';
 import { StorageFullError, type FileStorage, type StoragePath } from '@/services/FileStorage';
 import { encodeBase64 } from './binaryString';
@@ -142,13 +142,10 @@ export class PdfFileWriter {
     await this.flushBuffer();
     const isWholeFile = start === 0 && end === (await this.fileStorage.getByteCount(path));
     if (isWholeFile) return this.appendFile(path, end);
-    const slicePath = createFilePath('cache', 'bin');
-    try {
+    await withTemporaryFile(this.fileStorage, 'bin', async slicePath => {
       await this.fileStorage.sliceFile(path, slicePath, start, end);
       await this.appendFile(slicePath, end - start);
-    } finally {
-      await this.fileStorage.deleteFile(slicePath);
-    }
+    });
   }
 
   private async appendFile(source: StoragePath, expectedByteCount: number): Promise<void> {

@@ -1,3 +1,4 @@
+import { deleteOnFailure } from '@/core/fileCleanup';
 import type { Task } from '@/core/task';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import type { Services } from '@/services/Services';
@@ -27,7 +28,7 @@ export async function writeSheetsPdf(
   const indexes = await readIndexes(fileStorage, printPages);
   const writer = new PdfFileWriter(fileStorage, path, getNextObjectNumber(indexes.values()), task);
   const embedder = new PageEmbedder(fileStorage, writer, indexes, getPageImage);
-  try {
+  await deleteOnFailure(fileStorage, path, async () => {
     const sides: PageContent[] = [];
     let embeddedPageCount = 0;
     for (const side of layout.sides) {
@@ -45,10 +46,7 @@ export async function writeSheetsPdf(
     }
     const pages = Array.from({ length: layout.copies }, () => sides).flat();
     await finishDocument(writer, { pages, layers: embedder.layers, title });
-  } catch (error) {
-    await fileStorage.deleteFile(path);
-    throw error;
-  }
+  });
 }
 
 /** Returns the index of each PDF by asset id. */

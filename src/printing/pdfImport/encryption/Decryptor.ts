@@ -2,6 +2,7 @@ import {
   PDFArray,
   PDFDict,
   PDFHexString,
+  PDFName,
   PDFStream,
   PDFString,
   type PDFObject,
@@ -10,23 +11,33 @@ import {
 import { toHex } from '@exodus/bytes/hex.js';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { md5 } from '@noble/hashes/legacy';
+import { getEntry, getName, listItems } from '../../annotations/dictionaryValues';
+import type { FileStream } from '../source/FileStream';
 import { applyRc4, decryptAes } from './ciphers';
-
-/** The /CFM of a crypt filter: none, RC4, AES-128 or AES-256. */
-export const CRYPT_METHODS = ['None', 'V2', 'AESV2', 'AESV3'] as const;
-export type CryptMethod = (typeof CRYPT_METHODS)[number];
+import { getCryptMethod, type CryptMethod } from './cryptMethod';
 
 const AES_KEY_SALT = latin1fromString('sAlT');
 
 export class Decryptor {
+  private readonly streamMethod: CryptMethod;
+  private readonly stringMethod: CryptMethod;
+
+  /** @param dictionary The file's encryption dictionary. */
   constructor(
     private readonly fileKey: Uint8Array,
-    private readonly streamMethod: CryptMethod,
-    private readonly stringMethod: CryptMethod,
-  ) {}
+    private readonly dictionary: PDFDict,
+  ) {
+    this.streamMethod = getCryptMethod(dictionary, getName(dictionary, 'StmF'));
+    this.stringMethod = getCryptMethod(dictionary, getName(dictionary, 'StrF'));
+  }
 
-  decryptStream(bytes: Uint8Array, ref: PDFRef): Uint8Array {
-    return this.decryptBytes(bytes, ref, this.streamMethod);
+  /** A stream whose first filter is /Crypt names a crypt filter of its own. */
+  decryptStream(bytes: Uint8Array, { dict, ref }: FileStream): Uint8Array {
+    const [filter] = listItems(getEntry(dict, 'Filter'));
+    if (filter !== PDFName.of('Crypt')) return this.decryptBytes(bytes, ref, this.streamMethod);
+    const [parameters] = listItems(getEntry(dict, 'DecodeParms'));
+    const filterName = parameters instanceof PDFDict ? getName(parameters, 'Name') : undefined;
+    return this.decryptBytes(bytes, ref, getCryptMethod(this.dictionary, filterName));
   }
 
   /** Replaces the strings inside `object`, which belongs to the indirect object `ref`. */

@@ -7,23 +7,15 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 import { clampValue } from '@/core/geometry';
-import {
-  getDictionary,
-  getEntry,
-  getName,
-  getNumber,
-  listItems,
-} from '../../annotations/dictionaryValues';
+import { getEntry, getName, getNumber, listItems } from '../../annotations/dictionaryValues';
 import { createProtectedPdfError } from '../../messages';
 import { PdfFormatError } from '../source/PdfFormatError';
 import type { PdfSource } from '../source/PdfSource';
-import { CRYPT_METHODS, Decryptor, type CryptMethod } from './Decryptor';
+import { CRYPT_FILTER_VERSION, getCryptMethod } from './cryptMethod';
+import { Decryptor } from './Decryptor';
 import { deriveFileKey, type EncryptionParameters } from './fileKey';
 
 const PRINT_PERMISSION_BIT = 1 << 2;
-
-/** The first /V whose dictionary names crypt filters. */
-const CRYPT_FILTER_VERSION = 4;
 
 /**
  * Resolves undefined for a file that is not encrypted. Throws the protected message if the file
@@ -38,11 +30,17 @@ export async function createDecryptor(source: PdfSource): Promise<Decryptor | un
   if (!(dictionary instanceof PDFDict)) throw new PdfFormatError('/Encrypt is not a dictionary.');
 
   const parameters = readParameters(dictionary, trailer);
-  const isPrintable =
-    getName(dictionary, 'Filter') === 'Standard' && parameters.permissions & PRINT_PERMISSION_BIT;
-  const fileKey = isPrintable ? await deriveFileKey(parameters, source.reader.task) : undefined;
+  const isPrintAllowed = (parameters.permissions & PRINT_PERMISSION_BIT) !== 0;
+  if (getName(dictionary, 'Filter') !== 'Standard' || !isPrintAllowed) {
+    throw createProtectedPdfError();
+  }
+  // Such a file encrypts only its attachments, and opens without their password.
+  const methods = ['StmF', 'StrF'].map(key => getCryptMethod(dictionary, getName(dictionary, key)));
+  if (methods.every(method => method === 'None')) return undefined;
+
+  const fileKey = await deriveFileKey(parameters, source.reader.task);
   if (!fileKey) throw createProtectedPdfError();
-  return new Decryptor(fileKey, getMethod(dictionary, 'StmF'), getMethod(dictionary, 'StrF'));
+  return new Decryptor(fileKey, dictionary);
 }
 
 function readParameters(dictionary: PDFDict, trailer: PDFDict): EncryptionParameters {
@@ -64,16 +62,6 @@ function getKeyByteCount(dictionary: PDFDict): number {
   const bitCount = version > 1 ? (getNumber(dictionary, 'Length') ?? 40) : 40;
   // Some producers write the length in bytes.
   return clampValue(bitCount < 40 ? bitCount : bitCount >> 3, 5, 16);
-}
-
-function getMethod(dictionary: PDFDict, key: 'StmF' | 'StrF'): CryptMethod {
-  if ((getNumber(dictionary, 'V') ?? 1) < CRYPT_FILTER_VERSION) return 'V2';
-  const filterName = getName(dictionary, key) ?? 'Identity';
-  if (filterName === 'Identity') return 'None';
-  const name = getName(getDictionary(getDictionary(dictionary, 'CF'), filterName), 'CFM');
-  const method = CRYPT_METHODS.find(candidate => candidate === name);
-  if (!method) throw createProtectedPdfError();
-  return method;
 }
 
 function toBytes(object: PDFObject | undefined): Uint8Array {

@@ -22,7 +22,7 @@ import { FileStream } from './FileStream';
 import { findStreamEnd } from './findStreamEnd';
 import { ObjectStream } from './ObjectStream';
 import { parseIndirectObject } from './parseObjects';
-import { PdfFormatError, ignoreFormatError } from './PdfFormatError';
+import { PdfFormatError } from './PdfFormatError';
 import type { CrossReferenceInput } from './readCrossReferences';
 import type { StreamDecoder } from './StreamDecoder';
 
@@ -58,11 +58,11 @@ export class PdfSource {
     if (!(value instanceof PDFRef)) return value ?? PDFNull;
     const loadedObject = this.context.lookup(value);
     if (loadedObject) return loadedObject;
-    const { repair } = this.crossReferences;
-    const reading = this.readObject(value.objectNumber);
-    const object = await (repair ? ignoreFormatError(reading) : reading);
-    if (!object && repair?.isTruncated) throw new PdfFormatError(`${value.tag} was cut off.`);
+    const object = await this.readObject(value.objectNumber);
     if (object) this.context.assign(value, object);
+    else if (this.crossReferences.repair?.hasLostData) {
+      throw new PdfFormatError(`${value.tag} is in the part of the file that is lost.`);
+    }
     return object ?? PDFNull;
   }
 
@@ -97,7 +97,7 @@ export class PdfSource {
     if (!(stream instanceof FileStream)) return stream.getContents();
     const { start, end } = await this.locateStreamData(stream);
     const bytes = latin1fromString(await this.reader.readText(start, end));
-    return this.decryptor ? this.decryptor.decryptStream(bytes, stream.ref) : bytes;
+    return this.decryptor ? this.decryptor.decryptStream(bytes, stream) : bytes;
   }
 
   async decodeStream(stream: PDFStream, decoder = this.decoder): Promise<Uint8Array> {

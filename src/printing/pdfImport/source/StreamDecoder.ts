@@ -32,6 +32,8 @@ export class StreamDecoder {
     let bytes = encodedBytes;
     this.consumeBudget(bytes.length, 0);
     for (const [index, filter] of listItems(getEntry(dictionary, 'Filter')).entries()) {
+      // The decryptor has applied this filter.
+      if (filter === PDFName.of('Crypt')) continue;
       const item = parameterList[index];
       const parameters = item instanceof PDFDict ? item : undefined;
       const decodeStep =

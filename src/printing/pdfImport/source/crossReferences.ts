@@ -16,7 +16,7 @@ export interface CrossReferences {
   repair?: {
     /** The object streams in file order. Their objects are not yet in `locations`. */
     objectStreams: { streamNumber: number; offset: number }[];
-    /** True if the file lacks its end, so that a missing object means lost content. */
-    isTruncated: boolean;
+    /** True if the file lacks its end or an object stream, so a missing object is lost content. */
+    hasLostData: boolean;
   };
 }

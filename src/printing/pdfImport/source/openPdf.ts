@@ -13,7 +13,7 @@ export interface OpenedPdf {
   source: PdfSource;
   /** Holds the source's context. Its catalog has the entries of the source's catalog. */
   document: PDFDocument;
-  /** True if a strict reader, such as a printer, could reject the file's structure. */
+  /** True if a strict reader, such as a printer, could reject the file. */
   isIrregular: boolean;
 }
 
@@ -40,7 +40,8 @@ export async function openPdf(reader: BlockReader, mode: 'read' | 'rebuild'): Pr
   if (!(catalog instanceof PDFDict)) throw new PdfFormatError('The file has no catalog.');
   document.catalog.delete(PDFName.of('Pages'));
   for (const [key, value] of catalog.entries()) document.catalog.set(key, value);
-  return { source, document, isIrregular: mode === 'rebuild' || headerOffset > 0 };
+  const isEncrypted = source.crossReferences.trailer.has(PDFName.of('Encrypt'));
+  return { source, document, isIrregular: isEncrypted || mode === 'rebuild' || headerOffset > 0 };
 }
 
 /** Leaves every valid object number to the source. New objects are numbered above them. */
@@ -55,8 +56,10 @@ async function createEmptyDocument(): Promise<PDFDocument> {
 /** Completes a rebuilt table. An object stream can be read only once the cipher key is known. */
 async function locateCompressedObjects(source: PdfSource): Promise<void> {
   const { locations, repair } = source.crossReferences;
-  for (const { streamNumber, offset } of repair?.objectStreams ?? []) {
+  if (!repair) return;
+  for (const { streamNumber, offset } of repair.objectStreams) {
     const objectStream = await ignoreFormatError(source.loadObjectStream(streamNumber));
+    if (!objectStream) repair.hasLostData = true;
     for (const objectNumber of objectStream?.offsets.keys() ?? []) {
       const location = locations.get(objectNumber);
       const hasNewerVersion = location?.kind === 'file' && location.offset > offset;

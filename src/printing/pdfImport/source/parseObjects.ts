@@ -1,8 +1,9 @@
 import { PDFDict, PDFObjectParser, PDFRef, type PDFContext, type PDFObject } from '@cantoo/pdf-lib';
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import type { BlockReader } from './BlockReader';
 import { FileStream } from './FileStream';
 import { PdfFormatError, withFormatErrors } from './PdfFormatError';
+import { repairSyntax } from './repairSyntax';
 
 export interface IndirectObject {
   ref: PDFRef;
@@ -13,6 +14,8 @@ export interface IndirectObject {
 
 /** The longest dictionary or array that is parsed. Stream data does not count. */
 export const MAX_VALUE_BYTE_COUNT = 4 * 1024 * 1024;
+
+const MAX_REPAIR_BYTE_COUNT = 64 * 1024;
 
 /** Most values fit the first window. */
 const WINDOW_BYTE_COUNTS = [1024, 16 * 1024, 256 * 1024, MAX_VALUE_BYTE_COUNT];
@@ -27,25 +30,36 @@ const OBJECT_HEADER = /^[\s\0]*(\d{1,10})\s+(\d{1,5})\s*obj/;
 const MAX_HEADER_BYTE_COUNT = 64;
 
 export function parseValue(bytes: Uint8Array, context: PDFContext): PDFObject {
-  return withFormatErrors('parse an object', () =>
-    PDFObjectParser.forBytes(bytes, context).parseObject(),
-  );
+  try {
+    return PDFObjectParser.forBytes(bytes, context).parseObject();
+  } catch {
+    return withFormatErrors('parse an object', () => {
+      const repairedText = repairSyntax(latin1toString(bytes.subarray(0, MAX_REPAIR_BYTE_COUNT)));
+      return PDFObjectParser.forBytes(latin1fromString(repairedText), context).parseObject();
+    });
+  }
 }
 
-/** Parses the object whose `N G obj` header is at `offset`. Reads no stream data. */
+/** Resolves undefined if no `N G obj` header is at `offset`. */
+export async function readObjectHeader(
+  reader: BlockReader,
+  offset: number,
+): Promise<{ ref: PDFRef; end: number } | undefined> {
+  const match = OBJECT_HEADER.exec(await reader.readText(offset, offset + MAX_HEADER_BYTE_COUNT));
+  if (!match) return undefined;
+  return { ref: PDFRef.of(Number(match[1]), Number(match[2])), end: offset + match[0].length };
+}
+
+/** Parses the object whose header is at `offset`. Reads no stream data. */
 export async function parseIndirectObject(
   reader: BlockReader,
   context: PDFContext,
   offset: number,
 ): Promise<IndirectObject> {
-  const header = OBJECT_HEADER.exec(await reader.readText(offset, offset + MAX_HEADER_BYTE_COUNT));
+  const header = await readObjectHeader(reader, offset);
   if (!header) throw new PdfFormatError(`No object header at offset ${offset}.`);
-  const ref = PDFRef.of(Number(header[1]), Number(header[2]));
-  const { value, keyword, keywordStart } = await readValue(
-    reader,
-    context,
-    offset + header[0].length,
-  );
+  const { ref } = header;
+  const { value, keyword, keywordStart } = await readValue(reader, context, header.end);
   if (!(value instanceof PDFDict && keyword.includes('stream'))) {
     return { ref, object: value, end: keywordStart };
   }

@@ -44,9 +44,10 @@ export async function readCrossReferences(input: CrossReferenceInput): Promise<C
 
 async function readStartOffset(reader: BlockReader): Promise<number> {
   const tail = await reader.readText(reader.byteCount - TAIL_BYTE_COUNT, reader.byteCount);
-  const match = /^startxref\s+(\d+)/.exec(tail.slice(tail.lastIndexOf('startxref')));
+  const ending = tail.slice(tail.lastIndexOf('startxref'));
+  const match = /^startxref\s+(\d+)/.exec(ending);
   if (!match) throw new PdfFormatError('The file does not end with startxref.');
-  if (/\d\s+obj\b/.test(tail.slice(tail.lastIndexOf('startxref')))) {
+  if (/\d\s+obj\b/.test(ending)) {
     throw new PdfFormatError('An incomplete update follows the last startxref.');
   }
   return Number(match[1]);

@@ -3,15 +3,21 @@ import { getName } from '../../annotations/dictionaryValues';
 import type { CrossReferences } from './crossReferences';
 import { FileStream } from './FileStream';
 import { findStreamEnd } from './findStreamEnd';
-import { parseIndirectObject, parseTrailer } from './parseObjects';
+import { parseIndirectObject, parseTrailer, readObjectHeader } from './parseObjects';
 import { PdfFormatError, ignoreFormatError } from './PdfFormatError';
 import type { CrossReferenceInput } from './readCrossReferences';
 
 const OBJECT_OR_TRAILER = /\d{1,10}\s{1,8}\d{1,5}\s{0,8}obj|trailer/;
-const OBJECT_END = /endobj|startxref|%%EOF/;
 
 /** Each damaged object can cost a search through the rest of the file. */
-const MAX_DAMAGED_OBJECT_COUNT = 100;
+const MAX_DAMAGED_ITEM_COUNT = 100;
+
+interface ScannedItem {
+  /** Where the scan continues. Stream data is skipped, because it can hold another PDF. */
+  end: number;
+  isObjectStream?: boolean;
+  trailer?: PDFDict;
+}
 
 /** Scans the file for objects and trailers, as viewers do. The last version of an object wins. */
 export async function rebuildCrossReferences(input: CrossReferenceInput): Promise<CrossReferences> {
@@ -19,56 +25,51 @@ export async function rebuildCrossReferences(input: CrossReferenceInput): Promis
   const locations: CrossReferences['locations'] = new Map();
   const objectStreams = [];
   const trailer = context.obj({});
-  let damagedObjectCount = 0;
-  let lastOffset = input.headerOffset;
+  let damagedItemCount = 0;
+  let lastObjectOffset = input.headerOffset;
 
-  let offset = await reader.findPattern(OBJECT_OR_TRAILER, lastOffset);
+  let offset = await reader.findPattern(OBJECT_OR_TRAILER, input.headerOffset);
   while (offset !== undefined) {
-    const item = await ignoreFormatError(scanItem(input, offset));
-    if (!item && ++damagedObjectCount > MAX_DAMAGED_OBJECT_COUNT) {
-      throw new PdfFormatError(`Over ${MAX_DAMAGED_OBJECT_COUNT} objects are damaged.`);
+    const header = await readObjectHeader(reader, offset);
+    const item = await ignoreFormatError((header ? scanObject : scanTrailer)(input, offset));
+    if (!item && ++damagedItemCount > MAX_DAMAGED_ITEM_COUNT) {
+      throw new PdfFormatError(`Over ${MAX_DAMAGED_ITEM_COUNT} objects are damaged.`);
     }
-    if (item?.objectNumber !== undefined) {
-      locations.set(item.objectNumber, { kind: 'file', offset });
-      if (item.isObjectStream) objectStreams.push({ streamNumber: item.objectNumber, offset });
+    // A damaged object is listed too, so that a page which needs it fails instead of losing it.
+    if (header) {
+      const { objectNumber } = header.ref;
+      locations.set(objectNumber, { kind: 'file', offset });
+      if (item?.isObjectStream) objectStreams.push({ streamNumber: objectNumber, offset });
+      lastObjectOffset = offset;
     }
     for (const [key, value] of item?.trailer?.entries() ?? []) trailer.set(key, value);
-    lastOffset = offset;
-    const nextOffset = item?.end ?? (await reader.findPattern(/obj|trailer/, offset + 1));
-    offset = await reader.findPattern(OBJECT_OR_TRAILER, nextOffset ?? reader.byteCount);
+    offset = await reader.findPattern(OBJECT_OR_TRAILER, item?.end ?? header?.end ?? offset + 1);
   }
 
   if (!trailer.has(PDFName.of('Root'))) throw new PdfFormatError('The file has no trailer.');
-  const isTruncated = (await reader.findPattern(/%%EOF/, lastOffset)) === undefined;
-  const isLastItemTrailer = (await reader.readText(lastOffset, lastOffset + 1)) === 't';
-  if (!isLastItemTrailer && (await reader.findPattern(OBJECT_END, lastOffset)) === undefined) {
-    throw new PdfFormatError(`The file ends inside the object at offset ${lastOffset}.`);
+  if ((await reader.findPattern(/endobj|xref|trailer/, lastObjectOffset)) === undefined) {
+    throw new PdfFormatError(`The file ends inside the object at offset ${lastObjectOffset}.`);
   }
-  return { locations, trailer, repair: { objectStreams, isTruncated } };
+  const hasLostData = (await reader.findPattern(/trailer|%%EOF/, lastObjectOffset)) === undefined;
+  return { locations, trailer, repair: { objectStreams, hasLostData } };
 }
 
-interface ScannedItem {
-  /** Where the scan continues. Stream data is skipped, because it can hold another PDF. */
-  end: number;
-  objectNumber?: number;
-  isObjectStream?: boolean;
-  trailer?: PDFDict;
-}
-
-async function scanItem(
+async function scanTrailer(
   { reader, context }: CrossReferenceInput,
   offset: number,
 ): Promise<ScannedItem> {
-  if ((await reader.readText(offset, offset + 1)) === 't') {
-    return { end: offset + 1, trailer: await parseTrailer(reader, context, offset) };
-  }
-  const { ref, object, end } = await parseIndirectObject(reader, context, offset);
-  const { objectNumber } = ref;
-  if (!(object instanceof FileStream)) return { end, objectNumber };
+  return { end: offset + 1, trailer: await parseTrailer(reader, context, offset) };
+}
+
+async function scanObject(
+  { reader, context }: CrossReferenceInput,
+  offset: number,
+): Promise<ScannedItem> {
+  const { object, end } = await parseIndirectObject(reader, context, offset);
+  if (!(object instanceof FileStream)) return { end };
   const type = getName(object.dict, 'Type');
   return {
     end: await findStreamEnd(reader, object, object.dict.get(PDFName.Length)),
-    objectNumber,
     isObjectStream: type === 'ObjStm',
     trailer: type === 'XRef' ? object.dict : undefined,
   };
