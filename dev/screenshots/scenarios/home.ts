@@ -1,3 +1,5 @@
 import type { Scenario } from '../Scenario';
 
-export const scenarios: Scenario[] = [{ 'home-empty': app => app.waitForText('Platen') }];
+export const scenarios: Scenario[] = [
+  { 'home-empty': app => app.waitForText('Nothing printed yet') },
+];
