@@ -14,11 +14,9 @@ import type {
 // Importing one of Skia's enums at run time loads its native module, so the values are declared
 // here. Each annotation makes the compiler check the number against the library.
 
-export const ALPHA_TYPE_OPAQUE: AlphaType.Opaque = 1;
 export const ALPHA_TYPE_UNPREMUL: AlphaType.Unpremul = 3;
 export const BLEND_MODE_COLOR_DODGE: BlendMode.ColorDodge = 18;
 export const BLEND_MODE_DARKEN: BlendMode.Darken = 16;
-export const COLOR_TYPE_GRAY_8: ColorType.Gray_8 = 14;
 export const COLOR_TYPE_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 export const FILTER_MODE_NEAREST: FilterMode.Nearest = 0;

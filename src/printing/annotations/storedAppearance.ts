@@ -10,11 +10,9 @@ import {
 } from '@cantoo/pdf-lib';
 import { getBoundingBox, getRectCorners } from '@/core/polygon';
 import type { Annotation } from './annotation';
-import { getBox, getDictionary, getEntry, getName, getNumbers, type Box } from './dictionaryValues';
+import { getBox, getDictionary, getName, getNumbers, type Box } from './dictionaryValues';
 import { getButtonState } from './fields/fieldValues';
-import { readDefaultAppearance } from './text/defaultAppearance';
-import { findFormFont } from './text/selectFont';
-import { getStandardFont } from './text/standardFonts';
+import { repairFonts } from './text/repairFonts';
 
 /** Draws the appearance stream that the file holds. Returns undefined if there is none. */
 export function drawStoredAppearance(annotation: Annotation): PDFOperator[] | undefined {
@@ -24,7 +22,7 @@ export function drawStoredAppearance(annotation: Annotation): PDFOperator[] | un
   if (!reference || !(stream instanceof PDFStream)) return undefined;
 
   const box = getBox(stream.dict, 'BBox') ?? { ...rect, x: 0, y: 0 };
-  convertToFormXObject(stream.dict, box, annotation);
+  convertToFormXObject(stream, box, annotation);
   // ISO 32000, 12.5.5: the bounds of the transformed box are mapped to the annotation's rectangle.
   const bounds = transformBox(box, getNumbers(stream.dict, 'Matrix'));
   if (bounds.width === 0 || bounds.height === 0) return [];
@@ -63,37 +61,24 @@ function transformBox(box: Box, matrix: number[]): Box {
 }
 
 /** Viewers draw an appearance that lacks these entries, but the Do operator needs them. */
-function convertToFormXObject(appearance: PDFDict, box: Box, annotation: Annotation): void {
+function convertToFormXObject(appearance: PDFStream, box: Box, annotation: Annotation): void {
+  const { dict } = appearance;
   const corners = [box.x, box.y, box.x + box.width, box.y + box.height];
-  appearance.set(PDFName.Type, PDFName.XObject);
-  appearance.set(PDFName.of('Subtype'), PDFName.of('Form'));
-  appearance.set(PDFName.of('BBox'), appearance.context.obj(corners));
-  appearance.set(PDFName.Resources, resolveResources(appearance, annotation));
+  dict.set(PDFName.Type, PDFName.XObject);
+  dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
+  dict.set(PDFName.of('BBox'), dict.context.obj(corners));
+  dict.set(PDFName.Resources, resolveResources(appearance, annotation));
   // In an isolated group a highlight would blend with nothing and cover the text.
-  appearance.delete(PDFName.of('Group'));
+  dict.delete(PDFName.of('Group'));
 }
 
-function resolveResources(appearance: PDFDict, annotation: Annotation): PDFObject {
+function resolveResources(appearance: PDFStream, annotation: Annotation): PDFObject {
   const { form, overlay, subtype } = annotation;
-  const resources = getDictionary(appearance, 'Resources');
-  const emptyResources = appearance.context.obj({});
+  const resources = getDictionary(appearance.dict, 'Resources');
+  const emptyResources = appearance.dict.context.obj({});
   if (subtype === 'Widget' || subtype === 'FreeText') {
-    return addDefaultFont(resources ?? getDictionary(form, 'DR') ?? emptyResources, annotation);
+    const fieldResources = resources ?? getDictionary(form, 'DR') ?? emptyResources;
+    return repairFonts(fieldResources, appearance, annotation);
   }
   return resources ?? overlay.page.node.get(PDFName.Resources) ?? emptyResources;
-}
-
-/** Form fillers often name the font of /DA in the stream and leave it out of its resources. */
-function addDefaultFont(resources: PDFDict, annotation: Annotation): PDFDict {
-  const { fontName } = readDefaultAppearance(annotation);
-  const fonts = getDictionary(resources, 'Font');
-  if (fontName === undefined || getEntry(fonts, fontName)) return resources;
-
-  const { doc } = annotation.overlay.page;
-  const font = findFormFont(annotation, fontName) ?? getStandardFont(doc, fontName).font.ref;
-  const completedFonts = fonts?.clone() ?? doc.context.obj({});
-  completedFonts.set(PDFName.of(fontName), font);
-  const completedResources = resources.clone();
-  completedResources.set(PDFName.Font, completedFonts);
-  return completedResources;
 }

@@ -60,8 +60,18 @@ function evaluateExpression(expression: PDFObject, configuration: PDFDict, depth
 /** A group's print state overrides its state on screen, as for a watermark that only prints. */
 export function isGroupPrinted(group: PDFDict, configuration: PDFDict): boolean {
   const printState = getName(getDictionary(getDictionary(group, 'Usage'), 'Print'), 'PrintState');
-  if (printState) return printState === 'ON';
+  if (printState && appliesPrintUsage(group, configuration)) return printState === 'ON';
   if (listItems(getEntry(configuration, 'OFF')).includes(group)) return false;
   if (listItems(getEntry(configuration, 'ON')).includes(group)) return true;
   return getName(configuration, 'BaseState') !== 'OFF';
+}
+
+/** A group's /Usage takes effect only if the configuration's /AS lists the group for the event. */
+function appliesPrintUsage(group: PDFDict, configuration: PDFDict): boolean {
+  return listItems(getEntry(configuration, 'AS')).some(
+    application =>
+      application instanceof PDFDict &&
+      getName(application, 'Event') === 'Print' &&
+      listItems(getEntry(application, 'OCGs')).includes(group),
+  );
 }

@@ -2,8 +2,9 @@ import { setGraphicsState, type PDFOperator } from '@cantoo/pdf-lib';
 import { clampValue } from '@/core/geometry';
 import type { Annotation } from '../annotation';
 import { getNumber } from '../dictionaryValues';
-import { drawFreeText, drawNoteIcon, drawStamp } from './labels';
+import { drawFreeText, drawStamp } from './labels';
 import { drawInk, drawLine, drawPolyline } from './lines';
+import { drawNoteIcon } from './noteIcon';
 import { drawCircle, drawLinkBorder, drawPolygon, drawSquare } from './shapes';
 import { drawHighlight, drawSquiggly, drawStrikeOut, drawUnderline } from './textMarkup';
 

@@ -1,8 +1,8 @@
-import { TextAlignment, grayscale, rgb, type PDFOperator } from '@cantoo/pdf-lib';
+import { TextAlignment, rgb, type PDFOperator } from '@cantoo/pdf-lib';
 import type { Annotation } from '../annotation';
 import { drawBorder, readBorder } from '../border';
 import { getColor, getEntry, getName, getNumber, getText, listPoints } from '../dictionaryValues';
-import { drawRotatedInBox, insetBox, paintPath, traceBox, tracePolyline } from '../paths';
+import { drawRotatedInBox, insetBox, paintPath, traceBox } from '../paths';
 import { drawMultiline, drawSingleLine, styleText } from '../text/textLayout';
 import { drawOpenPath } from './lines';
 import { getInnerBox } from './shapes';
@@ -14,11 +14,6 @@ const STAMP_COLOR = rgb(0.75, 0, 0);
 /** As fractions of the stamp's shorter side. */
 const STAMP_LINE_WIDTH_RATIO = 0.05;
 const STAMP_PADDING_RATIO = 0.15;
-
-const ICON_SIZE_PT = 24;
-const ICON_COLORS = { background: grayscale(1), outline: grayscale(0.53) };
-const ICON_RULE_OFFSETS_PT = [7, 12, 17];
-const ICON_RULE_INSET_PT = 5;
 
 export function drawFreeText(annotation: Annotation): PDFOperator[] {
   const { dictionary } = annotation;
@@ -59,19 +54,4 @@ export function drawStamp(annotation: Annotation): PDFOperator[] {
       insetBox(rect, shorterSide * STAMP_PADDING_RATIO),
     ),
   ];
-}
-
-/** Viewers print the icon of a note or an attachment, and not its text. */
-export function drawNoteIcon({ dictionary, rect }: Annotation): PDFOperator[] {
-  const y = rect.y + rect.height - ICON_SIZE_PT;
-  const box = { x: rect.x, y, width: ICON_SIZE_PT, height: ICON_SIZE_PT };
-  const ruleEnds = [box.x + ICON_RULE_INSET_PT, box.x + ICON_SIZE_PT - ICON_RULE_INSET_PT];
-  const rules = ICON_RULE_OFFSETS_PT.flatMap(offset =>
-    tracePolyline(ruleEnds.map(x => ({ x, y: y + offset }))),
-  );
-  return paintPath([...traceBox(insetBox(box, 1)), ...rules], {
-    fillColor: getColor(dictionary, 'C') ?? ICON_COLORS.background,
-    strokeColor: ICON_COLORS.outline,
-    lineWidth: 2,
-  });
 }

@@ -8,7 +8,7 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { SkParagraph } from '@shopify/react-native-skia';
-import { ALPHA_TYPE_OPAQUE, COLOR_TYPE_GRAY_8 } from '@/imaging/skiaEnums';
+import { ALPHA_TYPE_UNPREMUL, COLOR_TYPE_RGBA_8888 } from '@/imaging/skiaEnums';
 import { drawOnWhite } from '@/imaging/skiaImages';
 import type { TextRun } from '@/notes/notePage';
 import { getTextDirection } from '@/notes/textDirection';
@@ -33,6 +33,9 @@ const MAX_IMAGE_SIZE_PX = { width: 4096, height: 512 };
 
 /** Room around the advance width and the baseline for accents and overhangs, in ems. */
 const EXTENT_EM = { side: 0.2, above: 1.25, below: 0.55 };
+
+/** Green stands in for the brightness of a colour emoji. */
+const GREEN_OFFSET = 1;
 
 const COLOR_SPACES = { Grayscale: 'DeviceGray', RGB: 'DeviceRGB', CMYK: 'DeviceCMYK' };
 
@@ -87,16 +90,19 @@ function rasterizeLine(
     canvas.scale(fontSize / LAYOUT_FONT_SIZE, fontSize / LAYOUT_FONT_SIZE);
     paragraph.paint(canvas, -left, -baseline);
   });
-  const pixels = image.readPixels(0, 0, {
+  const rgba = image.readPixels(0, 0, {
     width: widthPx,
     height: heightPx,
-    colorType: COLOR_TYPE_GRAY_8,
-    alphaType: ALPHA_TYPE_OPAQUE,
+    colorType: COLOR_TYPE_RGBA_8888,
+    alphaType: ALPHA_TYPE_UNPREMUL,
   });
   image.dispose();
-  if (!(pixels instanceof Uint8Array)) {
-    throw new Error(`Skia cannot read ${widthPx} x ${heightPx} gray pixels.`);
+  if (!(rgba instanceof Uint8Array)) {
+    throw new Error(`Skia cannot read ${widthPx} x ${heightPx} pixels.`);
   }
+  const pixels = new Uint8Array(widthPx * heightPx);
+  for (let index = 0; index < pixels.length; index += 1)
+    pixels[index] = rgba[4 * index + GREEN_OFFSET];
   return { pixels, widthPx, heightPx };
 }
 
