@@ -12,6 +12,7 @@ import { assertByteRange, assertStoragePath } from '../shared/storageRules';
 
 /** Without O_CREAT, so that appending to a missing file fails. */
 const APPEND_FLAGS = constants.O_WRONLY | constants.O_APPEND;
+const COPY_BLOCK_BYTE_COUNT = 256 * 1024;
 
 /** Node skips invalid characters and stops at padding; a phone rejects both. */
 function decodeBase64(base64: string): Buffer {
@@ -20,6 +21,29 @@ function decodeBase64(base64: string): Buffer {
     throw new Error('The data is not padded base64.');
   }
   return bytes;
+}
+
+/** Resolves the number of bytes copied. */
+async function copyBlocks(
+  input: fs.FileHandle,
+  output: fs.FileHandle,
+  start: number,
+  end: number,
+): Promise<number> {
+  const block = Buffer.allocUnsafe(COPY_BLOCK_BYTE_COUNT);
+  let position = start;
+  while (position < end) {
+    const { bytesRead } = await input.read(
+      block,
+      0,
+      Math.min(block.length, end - position),
+      position,
+    );
+    if (bytesRead === 0) break;
+    await output.writeFile(block.subarray(0, bytesRead));
+    position += bytesRead;
+  }
+  return position - start;
 }
 
 /** The app's sandbox as a directory on disk. */
@@ -67,9 +91,7 @@ export class NodeFileStorage implements FileStorage {
   }
 
   async appendFile(destination: StoragePath, source: StoragePath): Promise<number> {
-    const bytes = await fs.readFile(this.getAbsolutePath(source));
-    await fs.writeFile(this.getAbsolutePath(destination), bytes, { flag: APPEND_FLAGS });
-    return bytes.length;
+    return this.copyRange(source, destination, APPEND_FLAGS, 0, Infinity);
   }
 
   async sliceFile(
@@ -78,7 +100,8 @@ export class NodeFileStorage implements FileStorage {
     start: number,
     end: number,
   ): Promise<void> {
-    await fs.writeFile(this.getAbsolutePath(destination), await this.readRange(source, start, end));
+    assertByteRange(start, end);
+    await this.copyRange(source, destination, 'w', start, end);
   }
 
   async moveFile(source: StoragePath, destination: StoragePath): Promise<void> {
@@ -98,6 +121,23 @@ export class NodeFileStorage implements FileStorage {
   discardFile(file: IncomingFile): Promise<void> {
     this.releasedFiles.push(file);
     return Promise.resolve();
+  }
+
+  /** Copies in blocks, as react-native-blob-util does, so memory does not grow with the file. */
+  private async copyRange(
+    source: StoragePath,
+    destination: StoragePath,
+    flags: string | number,
+    start: number,
+    end: number,
+  ): Promise<number> {
+    const input = await fs.open(this.getAbsolutePath(source));
+    try {
+      const output = await fs.open(this.getAbsolutePath(destination), flags);
+      return await copyBlocks(input, output, start, end).finally(() => output.close());
+    } finally {
+      await input.close();
+    }
   }
 
   private async readRange(path: StoragePath, start: number, end: number): Promise<Buffer> {

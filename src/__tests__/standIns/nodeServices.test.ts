@@ -37,6 +37,15 @@ describe('storage', () => {
     await expect(services.fileStorage.writeBase64('cache/a', text)).rejects.toThrow('base64');
   });
 
+  it('slices and appends a range of several blocks', async () => {
+    const bytes = Buffer.alloc(700_000, 'seven b');
+    const source = await writeStoredFile(services, bytes, 'bin');
+    await services.fileStorage.sliceFile(source, 'cache/copy', 5, 600_000);
+    expect(await services.fileStorage.appendFile('cache/copy', source)).toBe(bytes.length);
+    const expected = Buffer.concat([bytes.subarray(5, 600_000), bytes]);
+    expect(expected.equals(await readStoredFile(services, 'cache/copy'))).toBe(true);
+  });
+
   it('rejects an append to a missing file', async () => {
     await expect(services.fileStorage.appendBase64('cache/a', 'YQ==')).rejects.toThrow('ENOENT');
   });
