@@ -28,15 +28,16 @@ export function limitLongEdge({ width, height }: Size, maxLongEdgePx: number): P
   };
 }
 
-/** Draws `source`, a rectangle of `image`, at `size`. Mipmaps prevent aliasing. */
+/** Fills a canvas of `size` with `source`, a rectangle of `image`. Mipmaps prevent aliasing. */
 export function drawResampled(
   canvas: SkCanvas,
   image: SkImage,
   source: Rect,
   size: PixelSize,
 ): void {
-  const destination = { x: 0, y: 0, width: size.widthPx, height: size.heightPx };
-  canvas.drawImageRectOptions(image, source, destination, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR);
+  // `drawImageRectOptions` ignores the mipmap mode, because it keeps strictly inside `source`.
+  canvas.scale(size.widthPx / source.width, size.heightPx / source.height);
+  canvas.drawImageOptions(image, -source.x, -source.y, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR);
 }
 
 /** The caller disposes the result. */

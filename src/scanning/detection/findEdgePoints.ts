@@ -63,11 +63,12 @@ function createEdgePoint(
   const chromaStep = data[after] - data[after + 2] - data[before] + data[before + 2];
   const step = Math.abs(greenStep) + CHROMA_GAIN * Math.abs(chromaStep);
   const column = index % width;
+  const { x: normalX, y: normalY } = smoothNormal(gradients, index, stride === 1 ? width : 1);
   return {
     x: column + 0.5,
     y: (index - column) / width + 0.5,
-    normalX: gradients.x[index] / magnitude,
-    normalY: gradients.y[index] / magnitude,
+    normalX,
+    normalY,
     strength,
     weight: strength * (THIN_LINE_WEIGHT + ((1 - THIN_LINE_WEIGHT) * step) / (step + HALF_STEP)),
     isInk:
@@ -81,4 +82,17 @@ function findBrighterFlank(data: Uint8Array, index: number, stride: number): num
   const far = 4 * (index + FAR_FLANK_PX * stride);
   if (far < 0 || far >= data.length) return 4 * (index + stride);
   return data[far + 1] > data[near + 1] ? far : near;
+}
+
+/** Averages the gradient with its two neighbours along the edge, as Sobel's operator does. */
+function smoothNormal({ x, y }: Gradients, index: number, stride: number): Point {
+  let sumX = 2 * x[index];
+  let sumY = 2 * y[index];
+  for (let neighbor = index - stride; neighbor <= index + stride; neighbor += 2 * stride) {
+    const sign = x[neighbor] * x[index] + y[neighbor] * y[index] < 0 ? -1 : 1;
+    sumX += sign * x[neighbor];
+    sumY += sign * y[neighbor];
+  }
+  const length = Math.sqrt(sumX * sumX + sumY * sumY);
+  return { x: sumX / length, y: sumY / length };
 }

@@ -31,6 +31,11 @@ export function getLinePoint(line: Line, position: number, offset = 0): Point {
   };
 }
 
+/** Returns the distance of `point` from `line`, positive on its right side. */
+export function getLineOffset(line: Line, point: Point): number {
+  return (point.y - line.y) * line.directionX - (point.x - line.x) * line.directionY;
+}
+
 /** Returns the sine of the clockwise angle from `line` to `other`. */
 export function getAngleSine(line: Line, other: Line): number {
   return line.directionX * other.directionY - line.directionY * other.directionX;

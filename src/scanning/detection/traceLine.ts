@@ -1,9 +1,10 @@
 import type { RgbaImage } from '@/imaging/resampling';
 import { CHROMA_GAIN } from './computeGradients';
-import type { EdgeMap } from './findEdgePoints';
-import { findAlignedPoint } from './findLines';
+import type { EdgeMap, EdgePoint } from './findEdgePoints';
 import { clipLine, type Line } from './line';
 
+const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 9);
+const SIDEWAYS_OFFSETS = [0, -1, 1, -2, 2];
 const SAMPLE_SPACING_PX = 3;
 /** How far beside the line its two colours are read. */
 const FLANK_OFFSET_PX = 3;
@@ -81,4 +82,22 @@ export function getColorDifference(red: number, green: number, blue: number): nu
   const redGreen = CHROMA_GAIN * (red - green);
   const blueGreen = CHROMA_GAIN * (blue - green);
   return Math.sqrt(green * green + redGreen * redGreen + blueGreen * blueGreen);
+}
+
+/** Returns the nearest edge point that runs along `line` at `position`, if any. */
+function findAlignedPoint(
+  { width, points, pointIndexes }: EdgeMap,
+  { x, y, directionX, directionY }: Line,
+  position: number,
+): EdgePoint | undefined {
+  const index = ((y + position * directionY) | 0) * width + ((x + position * directionX) | 0);
+  const stride = directionX * directionX > 0.5 ? width : 1;
+  for (let side = 0; side < SIDEWAYS_OFFSETS.length; side++) {
+    const pointIndex = pointIndexes[index + SIDEWAYS_OFFSETS[side] * stride];
+    if (!(pointIndex >= 0)) continue;
+    const point = points[pointIndex];
+    const alignment = point.normalY * directionX - point.normalX * directionY;
+    if (Math.abs(alignment) > MIN_ALIGNMENT_COSINE) return point;
+  }
+  return undefined;
 }
