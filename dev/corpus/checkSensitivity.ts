@@ -4,7 +4,8 @@ import path from 'node:path';
 import { createNodeServices } from '../node/createNodeServices';
 import { createTempDirectory } from '../node/tempDirectories';
 import { importDocument } from './checkEntries';
-import { checkPrintMode, PageMismatchError, type PrintMode } from './checkPrintMode';
+import { checkPrintMode, type PrintMode } from './checkPrintMode';
+import { PageMismatchError } from './checkSide';
 import { createSignedForm, FORM_MARKS, type FormMark } from './createSignedForm';
 import { loadPdfReference } from './reference';
 

@@ -1,7 +1,6 @@
-import path from 'node:path';
 import type { Size } from '@/core/geometry';
 import type { PixelSize } from '@/services/ImageResizer';
-import { createTempDirectory } from '../node/tempDirectories';
+import { createPrintCopy } from './createPrintCopy';
 import { decodePpm, transformImage, type RgbImage } from './rgbImage';
 import { runTool } from '../node/runTool';
 
@@ -9,29 +8,37 @@ import { runTool } from '../node/runTool';
 export interface Reference {
   /** Upright, in any unit. */
   pageSizes: Size[];
-  /** An image that has fewer pixels than `size` keeps its own. */
-  renderPage(pageIndex: number, size: PixelSize): Promise<RgbImage>;
+  /** Renders no larger than `maxSize`, and smaller if the source has less detail. */
+  renderPage(pageIndex: number, maxSize: PixelSize, oversampling: number): Promise<RgbImage>;
 }
 
-/** pdftoppm renders for the screen. pdftocairo's PDF output is poppler's print rendering. */
+interface RenderOptions {
+  dpi: number;
+  /** Renders at this multiple of `dpi`, then scales down. */
+  oversampling: number;
+  hasAnnotations: boolean;
+}
+
+/** The resolution of the comparison, in the source page's own inches. */
+export const PAGE_DPI = 110;
+
 export async function loadPdfReference(file: string): Promise<Reference> {
-  const printedFile = path.join(createTempDirectory(), 'printed.pdf');
-  await runTool('pdftocairo', ['-pdf', '-noshrink', '-nocenter', file, printedFile]);
+  const printedFile = await createPrintCopy(file);
   const pageSizes = await readPageSizes(file);
   return {
     pageSizes,
-    renderPage: (pageIndex, { widthPx, heightPx }) => {
-      // pdftocairo rounds the paper up to whole points, so the page is cut from its top left corner.
-      const { width, height } = pageSizes[pageIndex];
-      const resolution = ['-rx', (72 * widthPx) / width, '-ry', (72 * heightPx) / height];
-      return renderPdfPage(printedFile, pageIndex, [...resolution, '-W', widthPx, '-H', heightPx]);
+    renderPage: (pageIndex, { widthPx }, oversampling) => {
+      const dpi = Math.min(PAGE_DPI, (72 * widthPx) / pageSizes[pageIndex].width);
+      return renderPdfPage(printedFile, pageIndex, { dpi, oversampling, hasAnnotations: true });
     },
   };
 }
 
 export async function loadImageReference(file: string): Promise<Reference> {
+  // ImageMagick alone would apply a PNG's gAMA chunk.
+  const colorSpace = file.toLowerCase().endsWith('.png') ? ['-set', 'colorspace'] : ['-colorspace'];
   const flatten = ['-background', 'white', '-alpha', 'remove'];
-  const conversion = ['-auto-orient', '-colorspace', 'sRGB', ...flatten, '-strip', '-depth', 8];
+  const conversion = ['-auto-orient', ...colorSpace, 'sRGB', ...flatten, '-strip', '-depth', 8];
   const image = decodePpm(await runTool('convert', [`${file}[0]`, ...conversion, 'ppm:-']));
   return {
     pageSizes: [{ width: image.widthPx, height: image.heightPx }],
@@ -42,15 +49,21 @@ export async function loadImageReference(file: string): Promise<Reference> {
   };
 }
 
-/** Draws no annotation or form field, as Android's renderer draws none. */
 export async function renderPdfPage(
   file: string,
   pageIndex: number,
-  options: (string | number)[],
+  { dpi, oversampling, hasAnnotations }: RenderOptions,
 ): Promise<RgbImage> {
-  const pageRange = ['-f', pageIndex + 1, '-l', pageIndex + 1];
-  const rendering = ['-hide-annotations', '-cropbox', '-thinlinemode', 'shape'];
-  return decodePpm(await runTool('pdftoppm', [...pageRange, ...rendering, ...options, file]));
+  const ppm = await runTool('pdftoppm', [
+    ...['-f', pageIndex + 1, '-l', pageIndex + 1, '-r', dpi * oversampling, '-cropbox'],
+    ...(hasAnnotations ? [] : ['-hide-annotations']),
+    file,
+  ]);
+  const image = decodePpm(ppm);
+  if (oversampling === 1) return image;
+  return transformImage(image, pipeline =>
+    pipeline.resize(Math.round(image.widthPx / oversampling)),
+  );
 }
 
 /** Returns the upright size of each page's crop box. */

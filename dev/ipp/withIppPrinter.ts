@@ -31,7 +31,7 @@ export async function withIppPrinter(
   const daemons: ChildProcess[] = [];
   const startDaemon = async (command: string, daemonArguments: string[]): Promise<void> => {
     const env = { ...process.env, DBUS_SYSTEM_BUS_ADDRESS: busAddress };
-    const daemon = spawn(command, daemonArguments, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+    const daemon = spawn(command, daemonArguments, { env, stdio: 'ignore' });
     await once(daemon, 'spawn');
     daemons.unshift(daemon);
   };
