@@ -25,3 +25,7 @@ export async function captureBatch(app: AppDriver, pageCount: number): Promise<v
 export function getCropHandle(app: AppDriver, name: string): Locator {
   return app.page.getByRole('slider', { name });
 }
+
+export async function waitForEditedPage(app: AppDriver): Promise<void> {
+  await app.page.locator('[aria-label="The edited page"]:not([aria-busy=true])').waitFor();
+}

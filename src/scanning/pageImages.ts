@@ -4,20 +4,12 @@ import { MAX_IMAGE_LONG_EDGE_PX } from '@/printing/limits';
 import type { IncomingFile, StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
 import type { PageUpdate } from './editDrafts';
-import { FULL_QUAD, type PageEdit } from './pageEdit';
 import { renderEditedPage } from './rendering/renderEditedPage';
-import { getPageEdit, isSameEdit, type ScanPage } from './scanDoc';
+import { getPageEdit, isSameEdit, UNEDITED, type ScanPage } from './scanDoc';
 
 export const PREVIEW_LONG_EDGE_PX = 1600;
 const THUMBNAIL_LONG_EDGE_PX = 560;
 const COPY_QUALITY = 85;
-
-const UNEDITED: PageEdit = {
-  quad: FULL_QUAD,
-  perspectiveCorrection: false,
-  rotation: 0,
-  filter: 'original',
-};
 
 /** Returns a new JPEG path. Its supplier deletes the file if no record comes to refer to it. */
 export type AllocatePath = () => StoragePath;

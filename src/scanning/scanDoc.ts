@@ -10,6 +10,13 @@ export const MAX_SCAN_PAGE_COUNT = 200;
 export const MAX_SCAN_TITLE_LENGTH = 80;
 const ID_CARD_SIDE_COUNT = 2;
 
+export const UNEDITED: PageEdit = {
+  quad: FULL_QUAD,
+  perspectiveCorrection: false,
+  rotation: 0,
+  filter: 'original',
+};
+
 const PixelSizeSchema = v.object({ widthPx: v.number(), heightPx: v.number() });
 
 const ScanPageSchema = v.object({

@@ -4,6 +4,7 @@ import {
   capturePage,
   getCropHandle,
   openScanner,
+  waitForEditedPage,
 } from '../../../e2e/support/scanning';
 import type { DevSettings } from '../../browser/devSettings';
 import type { Scenario } from '../Scenario';
@@ -27,7 +28,7 @@ const editing: Scenario = {
   'scan-edit-straightened': async app => {
     await app.tap('Straighten it');
     await app.tap('Document');
-    await app.page.getByRole('img', { name: 'The edited page' }).waitFor();
+    await waitForEditedPage(app);
   },
   'scan-camera-second-page': async app => {
     await app.tap('Add page');
@@ -70,6 +71,7 @@ const batch: Scenario = {
   },
   'scan-document': async app => {
     await app.tap('Review');
+    await app.tap('Straighten');
     await app.tap('Crop all');
     await app.getControl('Reorder').waitFor();
   },
@@ -89,7 +91,6 @@ const batch: Scenario = {
     for (const filter of ['Black & White', 'Document']) {
       await openScanner(app);
       await capturePage(app);
-      await app.tap('Straighten');
       await app.tap(filter);
       await app.tap('Save');
       await app.waitForText('Scans');

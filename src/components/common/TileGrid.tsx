@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const SCREEN_PADDING = 16;
 const TILE_GAP = 12;
-const MIN_TILE_WIDTH = 136;
-const PREFERRED_TILE_WIDTH = 180;
+const DEFAULT_TILE_WIDTH = 180;
+/** A tile narrows to this share of its preferred width before a column is dropped. */
+const MIN_TILE_SHARE = 0.75;
 /** Tiles widen with the font scale up to this factor, so that their labels still fit. */
 const MAX_TILE_SCALE = 1.5;
 
@@ -14,9 +15,10 @@ interface TileGridProps<Item> {
   renderTile: (item: Item, index: number, tileWidth: number) => ReactElement;
   header?: ReactElement;
   bottomPadding?: number;
+  preferredTileWidth?: number;
 }
 
-function useColumns(): { columnCount: number; tileWidth: number } {
+function useColumns(preferredWidth: number): { columnCount: number; tileWidth: number } {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const rowWidth = width - insets.left - insets.right - 2 * SCREEN_PADDING + TILE_GAP;
@@ -25,8 +27,8 @@ function useColumns(): { columnCount: number; tileWidth: number } {
   const columnCount = Math.max(
     1,
     Math.min(
-      Math.round(countColumns(PREFERRED_TILE_WIDTH)),
-      Math.floor(countColumns(MIN_TILE_WIDTH)),
+      Math.round(countColumns(preferredWidth)),
+      Math.floor(countColumns(preferredWidth * MIN_TILE_SHARE)),
     ),
   );
   return { columnCount, tileWidth: rowWidth / columnCount - TILE_GAP };
@@ -38,8 +40,9 @@ export function TileGrid<Item extends { id: string }>({
   renderTile,
   header,
   bottomPadding = TILE_GAP,
+  preferredTileWidth = DEFAULT_TILE_WIDTH,
 }: TileGridProps<Item>): ReactElement {
-  const { columnCount, tileWidth } = useColumns();
+  const { columnCount, tileWidth } = useColumns(preferredTileWidth);
   return (
     <FlatList
       // FlatList cannot change `numColumns` while it is mounted.

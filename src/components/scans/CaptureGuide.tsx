@@ -10,7 +10,7 @@ import { MeasuredView } from '../common/MeasuredView';
 import { Notice } from '../common/Notice';
 
 /** The share of the view that the card frame spans. Most cameras cannot focus any closer. */
-const CARD_FRAME_SHARE = 0.7;
+const CARD_FRAME_SHARE = 0.8;
 
 function getAdvice({ kind, pageIndex, remainingPageCount, isBatch }: ScanSession): string {
   if (remainingPageCount <= 0) return createPageLimitError(kind).message;
@@ -29,7 +29,7 @@ interface CaptureGuideProps {
 export function CaptureGuide({ session, capture }: CaptureGuideProps): ReactElement {
   return (
     <View
-      className={`flex-1 justify-end p-4 ${capture.isCapturing ? 'bg-black/40' : 'bg-transparent'}`}
+      className={`flex-1 justify-end px-4 pb-8 ${capture.isCapturing ? 'bg-black/40' : 'bg-transparent'}`}
     >
       {session.kind === 'idCard' && <CardFrame />}
       {capture.error ? (

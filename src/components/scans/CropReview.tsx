@@ -9,6 +9,7 @@ import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { TileGrid } from '../common/TileGrid';
 import { ReviewTile } from './ReviewTile';
+import { StraightenRow } from './StraightenRow';
 
 interface CropReviewProps {
   scan: ScanDoc;
@@ -23,9 +24,12 @@ export function CropReview({ scan, destination }: CropReviewProps): ReactElement
       <TileGrid
         items={review.items}
         header={
-          <AppText tone="muted" className="text-center">
-            Each page is cropped to its outline. Tap a page to adjust it.
-          </AppText>
+          <View className="w-full max-w-readable gap-3 self-center">
+            <AppText tone="muted" className="text-center">
+              Tap a page to adjust its outline.
+            </AppText>
+            {scan.kind === 'document' && <StraightenRow />}
+          </View>
         }
         renderTile={(item, _, width) => (
           <ReviewTile

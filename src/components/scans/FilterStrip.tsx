@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import type { Size } from '@/core/geometry';
+import type { Rotation, Size } from '@/core/geometry';
 import { useEditedImage } from '@/hooks/scans/useEditedImage';
-import { SCAN_FILTERS, type PageEdit, type ScanFilter } from '@/scanning/pageEdit';
-import type { ScanPage } from '@/scanning/scanDoc';
+import type { PageEditor } from '@/hooks/scans/usePageEditor';
+import { SCAN_FILTERS, type ScanFilter } from '@/scanning/pageEdit';
+import { UNEDITED } from '@/scanning/scanDoc';
+import type { StoragePath } from '@/services/FileStorage';
 import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -17,19 +19,23 @@ const FILTER_LABELS: Record<ScanFilter, string> = {
   enhanced: 'Enhanced',
 };
 
-const THUMBNAIL_LONG_EDGE_PX = 240;
+const THUMBNAIL_LONG_EDGE_PX = 360;
 const THUMBNAIL_SIZE: Size = { width: 54, height: 64 };
 /** For a small phone, where the page needs the space. */
 const COMPACT_THUMBNAIL_SIZE: Size = { width: 44, height: 40 };
 const COMPACT_MAX_WINDOW_HEIGHT = 700;
 
-interface FilterStripProps {
-  page: ScanPage;
-  edit: PageEdit;
+/** Crops the page once, and shows that small image under each filter. */
+export function FilterStrip({
+  editor,
+  onSelect,
+}: {
+  editor: PageEditor;
   onSelect: (filter: ScanFilter) => void;
-}
-
-export function FilterStrip(props: FilterStripProps): ReactElement {
+}): ReactElement {
+  const { page, edit, isDetecting } = editor;
+  const source = isDetecting ? undefined : page.previewUri;
+  const cropped = useEditedImage(source, { ...edit, filter: 'original' }, THUMBNAIL_LONG_EDGE_PX);
   return (
     <ScrollView
       horizontal
@@ -40,23 +46,42 @@ export function FilterStrip(props: FilterStripProps): ReactElement {
       contentContainerClassName="grow px-1"
     >
       {SCAN_FILTERS.map(filter => (
-        <FilterChoice key={filter} filter={filter} {...props} />
+        <FilterChoice
+          key={filter}
+          filter={filter}
+          croppedPath={cropped.value?.path}
+          rotation={edit.rotation}
+          isSelected={filter === edit.filter}
+          onSelect={onSelect}
+        />
       ))}
     </ScrollView>
   );
 }
 
+interface FilterChoiceProps {
+  filter: ScanFilter;
+  croppedPath: StoragePath | undefined;
+  rotation: Rotation;
+  isSelected: boolean;
+  onSelect: (filter: ScanFilter) => void;
+}
+
 function FilterChoice({
-  page,
-  edit,
   filter,
+  croppedPath,
+  rotation,
+  isSelected,
   onSelect,
-}: FilterStripProps & { filter: ScanFilter }): ReactElement {
+}: FilterChoiceProps): ReactElement {
   const { haptics } = useServices();
-  const { image } = useEditedImage(page.previewUri, { ...edit, filter }, THUMBNAIL_LONG_EDGE_PX);
+  const { value: image } = useEditedImage(
+    croppedPath,
+    { ...UNEDITED, filter },
+    THUMBNAIL_LONG_EDGE_PX,
+  );
   const isCompact = useWindowDimensions().height <= COMPACT_MAX_WINDOW_HEIGHT;
   const size = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
-  const isSelected = filter === edit.filter;
   return (
     <Touchable
       role="radio"
@@ -73,12 +98,7 @@ function FilterChoice({
       >
         <View className="overflow-hidden rounded-lg bg-control" style={size}>
           {image && (
-            <RotatedImage
-              path={image.path}
-              rotation={edit.rotation}
-              size={size}
-              resizeMode="cover"
-            />
+            <RotatedImage path={image.path} rotation={rotation} size={size} resizeMode="cover" />
           )}
         </View>
       </View>

@@ -35,16 +35,16 @@ export function ScanCard({ scan, width, onOpen, onOpenMenu }: ScanCardProps): Re
         className="grow"
       >
         <PageThumbnail page={scan.pages[0]} bounds={{ width, height: width }} />
-        <View className="py-2.5 pl-3 pr-9">
+        <View className="grow justify-between px-3 py-2.5">
           <AppText numberOfLines={2} className="font-semibold">
             {scan.title}
           </AppText>
-          <AppText variant="footnote" tone="muted">
+          <AppText variant="footnote" tone="muted" className="pr-5">
             {description}
           </AppText>
         </View>
       </Touchable>
-      <View className="absolute right-0" style={{ top: width + 7 }}>
+      <View className="absolute -bottom-0.5 -right-0.5">
         <IconButton
           icon={Ellipsis}
           label={`More for ${scan.title}`}

@@ -65,7 +65,7 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
       <ScrollView
         className="grow-0"
         alwaysBounceVertical={false}
-        contentContainerClassName="w-full max-w-readable self-center"
+        contentContainerClassName="w-full max-w-readable gap-0.5 self-center"
       >
         <PageStepper pageIndex={pageIndex} pageCount={scan.pages.length} onChange={onPageChange}>
           <EditorHints
@@ -75,7 +75,7 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
             onStraighten={tools.toggleStraighten}
           />
         </PageStepper>
-        <FilterStrip key={page.id} page={page} edit={edit} onSelect={tools.selectFilter} />
+        <FilterStrip key={page.id} editor={editor} onSelect={tools.selectFilter} />
         <EditorToolbar tools={tools} />
       </ScrollView>
       <ScanBottomBar scan={scan} onAddPage={exits.saveAndAddPage}>

@@ -30,7 +30,7 @@ export function useCropReview(scan: ScanDoc, destination: ScanDestination): Crop
   const { runAction } = useDialogs();
   const runTask = useRunTask();
   const finishScan = useFinishScan();
-  const isStraightened = useStraightenDefault(scan.kind);
+  const { isStraightened } = useStraightenDefault(scan.kind);
   const [detectedQuads, setDetectedQuads] = useState<Partial<Record<string, Quad>>>({});
   // A page that the user adjusts from here stays in the grid.
   const [initialPageIds] = useState(() => listUnreviewedPages(scan).map(page => page.id));

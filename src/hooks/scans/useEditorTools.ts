@@ -3,10 +3,9 @@ import { rotateClockwise } from '@/core/geometry';
 import type { ScanFilter } from '@/scanning/pageEdit';
 import type { ScanDoc } from '@/scanning/scanDoc';
 import { useAppNavigation } from '../useAppNavigation';
-import { useDialogs } from '../useDialogs';
-import { useStores } from '../useStores';
 import { useDeletePage } from './useDeletePage';
 import type { PageEditor } from './usePageEditor';
+import { useStraightenDefault } from './useStraightenDefault';
 
 export interface EditorTools {
   /** True shows the photo with its quad, false the result. */
@@ -22,8 +21,7 @@ export interface EditorTools {
 
 export function useEditorTools(scan: ScanDoc, pageIndex: number, editor: PageEditor): EditorTools {
   const navigation = useAppNavigation();
-  const { settings } = useStores();
-  const { runAction } = useDialogs();
+  const { rememberChoice } = useStraightenDefault(scan.kind);
   const deletePage = useDeletePage(scan);
   const { page, edit } = editor;
 
@@ -39,11 +37,8 @@ export function useEditorTools(scan: ScanDoc, pageIndex: number, editor: PageEdi
     toggleStraighten: () => {
       const perspectiveCorrection = !edit.perspectiveCorrection;
       editor.changeEdit({ perspectiveCorrection });
+      rememberChoice(perspectiveCorrection);
       showResult();
-      if (scan.kind === 'idCard') return;
-      runAction('Your Straighten choice could not be remembered', () =>
-        settings.getState().updateSettings({ perspectiveCorrection }),
-      );
     },
     selectFilter: filter => {
       editor.changeEdit({ filter });

@@ -33,7 +33,7 @@ export interface PageEditor {
 export function usePageEditor(scan: ScanDoc, page: ScanPage): PageEditor {
   const { scans } = useStores();
   const runTask = useRunTask();
-  const isStraightened = useStraightenDefault(scan.kind);
+  const { isStraightened } = useStraightenDefault(scan.kind);
   const [drafts, setDrafts] = useState<EditDrafts>({});
   const edit = resolveDraft(page, drafts[page.id]);
 
