@@ -16,7 +16,10 @@ const SUPPORT_DIRECTORY = '<rootDir>/src/__tests__/support';
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '\\.css$': `${SUPPORT_DIRECTORY}/setup/emptyStyleSheet.js`,
+  },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };
 

@@ -1,0 +1,1 @@
+// Stands in for global.css, whose compiled rules setUpNativeRendering.js injects.
