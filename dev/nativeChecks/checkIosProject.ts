@@ -31,7 +31,7 @@ function checkInfoPlist(): void {
   );
   assert.deepEqual(
     info.CFBundleDocumentTypes.flatMap(documentType => documentType.LSItemContentTypes),
-    ['com.adobe.pdf', 'public.jpeg', 'public.png'],
+    ['com.adobe.pdf', 'public.jpeg', 'public.png', 'public.plain-text'],
   );
   assert.equal(info.LSSupportsOpeningDocumentsInPlace, false, 'A share must arrive as a copy.');
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, false, 'Records must be backed up.');
