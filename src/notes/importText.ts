@@ -21,7 +21,7 @@ export class UnknownEncodingError extends UserError {
   readonly bytes: Uint8Array;
 
   constructor(bytes: Uint8Array) {
-    super('This file is not saved as Unicode', { hint: 'Choose the encoding that reads right.' });
+    super('This file is not saved as Unicode', { hint: 'Tap the version that looks right.' });
     this.bytes = bytes;
   }
 }

@@ -40,7 +40,9 @@ export function EncodingSheet({ error, onClose }: EncodingSheetProps): ReactElem
             <AppText variant="footnote" tone="accent" className="font-semibold">
               {name}
             </AppText>
-            <AppText numberOfLines={1}>{sample}</AppText>
+            <AppText numberOfLines={1} className="text-left">
+              {sample}
+            </AppText>
           </Touchable>
         </View>
       ))}

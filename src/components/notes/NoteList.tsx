@@ -1,9 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clampValue } from '@/core/geometry';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useLocalDate } from '@/hooks/useLocalDate';
@@ -11,10 +9,10 @@ import { NOTE_ACTION_ERROR_MESSAGE, useNoteActions } from '@/hooks/useNoteAction
 import { useStores } from '@/hooks/useStores';
 import type { NoteSummary } from '@/notes/note';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { TileGrid } from '../common/TileGrid';
 import { NoteCard } from './NoteCard';
 
-const MIN_COLUMN_WIDTH = 340;
-const MAX_COLUMN_COUNT = 3;
+const PREFERRED_CARD_WIDTH = 380;
 
 const CARD_ACTIONS = [
   { value: 'print', label: 'Print', icon: Printer },
@@ -26,14 +24,9 @@ export function NoteList({ summaries }: { summaries: NoteSummary[] }): ReactElem
   const { notes } = useStores();
   const { chooseAction, runAction } = useDialogs();
   const { printNote, deleteNote } = useNoteActions();
-  const localDate = useLocalDate();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = clampValue(
-    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
-    1,
-    MAX_COLUMN_COUNT,
-  );
+  // Turns "Today" on the cards into "Yesterday" at midnight.
+  useLocalDate();
 
   function showActions({ id, title }: NoteSummary): void {
     runAction(NOTE_ACTION_ERROR_MESSAGE, async () => {
@@ -44,25 +37,16 @@ export function NoteList({ summaries }: { summaries: NoteSummary[] }): ReactElem
   }
 
   return (
-    <FlatList
-      // FlatList cannot change its column count while it is mounted.
-      key={columnCount}
-      numColumns={columnCount}
-      data={summaries}
-      extraData={localDate}
-      keyExtractor={summary => summary.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-2.5"
-      ListFooterComponent={<View style={{ height: insets.bottom + FLOATING_BUTTON_CLEARANCE }} />}
-      renderItem={({ item }) => (
-        <View className="p-1.5" style={{ width: `${100 / columnCount}%` }}>
-          <NoteCard
-            summary={item}
-            onOpen={() => navigation.navigate('NoteEditor', { noteId: item.id })}
-            onShowActions={() => showActions(item)}
-          />
-        </View>
+    <TileGrid
+      items={summaries}
+      preferredTileWidth={PREFERRED_CARD_WIDTH}
+      bottomPadding={insets.bottom + FLOATING_BUTTON_CLEARANCE}
+      renderTile={summary => (
+        <NoteCard
+          summary={summary}
+          onOpen={() => navigation.navigate('NoteEditor', { noteId: summary.id })}
+          onShowActions={() => showActions(summary)}
+        />
       )}
     />
   );
