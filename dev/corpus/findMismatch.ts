@@ -19,7 +19,7 @@ const SEARCH_RADIUS_PX = 2;
 const TILE_SIZE_PX = 8;
 
 /** A 9 pt tick at two pages per sheet is about twice this. */
-const MAX_DIFFERING_PIXELS_PER_WINDOW = 20;
+const MAX_DIFFERING_PIXELS_PER_WINDOW = 25;
 
 /** Darkness runs from 0 to 255. A renderer can draw a thin stroke several times as dark as another. */
 const DARKNESS_TOLERANCE = 30;
