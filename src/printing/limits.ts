@@ -5,7 +5,7 @@ export const MAX_FILE_BYTE_COUNT = 100 * BYTES_PER_MB;
 
 export const MAX_PDF_PAGE_COUNT = 2000;
 
-/** Decryption in JavaScript takes about 4 s a megabyte. A larger file can only be passed through. */
+/** Decryption in JavaScript takes about 0.6 s a megabyte. A larger file can only be passed through. */
 export const MAX_DECRYPTED_BYTE_COUNT = 10 * BYTES_PER_MB;
 
 export const MAX_IMAGE_MEGAPIXELS = 210;

@@ -17,7 +17,6 @@ const MAX_CONTENT_BYTE_COUNT = 256 * BYTES_PER_MB;
 const DEFLATE_STEP_BYTE_COUNT = 16 * 1024;
 const LINE_FEED = Uint8Array.of(0x0a);
 const FILTER_KEYS = [PDFName.of('Filter'), PDFName.of('DecodeParms')];
-const GROUP_KEYS = [PDFName.of('Group')];
 
 /** Writes pages as form XObjects that are upright, with the origin at the bottom left. */
 export class PageFormWriter {
@@ -31,7 +30,10 @@ export class PageFormWriter {
     this.decoder = new StreamDecoder(MAX_CONTENT_BYTE_COUNT, source.reader.task);
   }
 
-  /** Resolves the object number of the form. */
+  /**
+   * Resolves the object number of the form. The page's /Group is left out: the sheet is already an
+   * isolated group, and one on a form makes poppler draw hairlines pale.
+   */
   async writePageForm(
     page: PDFDict,
     { box, matrix }: PageGeometry,
@@ -39,8 +41,7 @@ export class PageFormWriter {
   ): Promise<number> {
     const corners = formatNumbers([box.x, box.y, box.x + box.width, box.y + box.height]);
     const formEntries = `/Type/XObject/Subtype/Form/BBox[${corners}]`;
-    const group = this.copier.pickEntries(page, GROUP_KEYS);
-    const pageEntries = `${formEntries}/Matrix[${formatNumbers(matrix)}]${group}`;
+    const pageEntries = `${formEntries}/Matrix[${formatNumbers(matrix)}]`;
     if (!annotations) return this.writeContentForm(page, pageEntries);
 
     // In a form of its own, the content cannot leave a matrix, a clip or an open `q` behind.

@@ -1,11 +1,16 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { yieldToUi, type Task } from '@/core/task';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import { decodeBase64 } from '../../pdfOutput/binaryString';
 
 const BLOCK_BYTE_COUNT = 64 * 1024;
 const MAX_CACHED_BLOCK_COUNT = 64;
+const SEARCH_WINDOW_BYTE_COUNT = 16 * 1024;
 
-/** Random access to a file through a cache of fixed-size blocks. Results are binary strings. */
+/** Search windows overlap by this much, so a pattern must match no more. */
+const MAX_MATCH_BYTE_COUNT = 64;
+
+/** Random access to a file through a cache of fixed-size blocks. Text is a binary string. */
 export class BlockReader {
   private readonly blocks = new Map<number, string>();
 
@@ -30,13 +35,25 @@ export class BlockReader {
     return text;
   }
 
-  /** Returns the offset of the first match from `start` on. A match is at most 64 bytes long. */
+  /** The range must lie inside the file. Converts block by block, so that a long read yields. */
+  async readBytes(start: number, end: number): Promise<Uint8Array> {
+    const bytes = new Uint8Array(end - start);
+    for (let offset = start; offset < end; offset += BLOCK_BYTE_COUNT) {
+      const text = await this.readText(offset, Math.min(offset + BLOCK_BYTE_COUNT, end));
+      bytes.set(latin1fromString(text), offset - start);
+    }
+    return bytes;
+  }
+
+  /** Returns the offset of the first match from `start` on. */
   async findPattern(pattern: RegExp, start: number): Promise<number | undefined> {
-    const [windowByteCount, overlapByteCount] = [16 * 1024, 64];
-    for (let offset = start; offset < this.byteCount; offset += windowByteCount) {
-      const text = await this.readText(offset, offset + windowByteCount + overlapByteCount);
+    for (let offset = start; offset < this.byteCount; offset += SEARCH_WINDOW_BYTE_COUNT) {
+      const text = await this.readText(
+        offset,
+        offset + SEARCH_WINDOW_BYTE_COUNT + MAX_MATCH_BYTE_COUNT,
+      );
       const index = text.search(pattern);
-      if (index >= 0 && index < windowByteCount) return offset + index;
+      if (index >= 0 && index < SEARCH_WINDOW_BYTE_COUNT) return offset + index;
     }
     return undefined;
   }

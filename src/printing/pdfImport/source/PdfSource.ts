@@ -12,7 +12,6 @@ import {
   type PDFContext,
   type PDFObject,
 } from '@cantoo/pdf-lib';
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { yieldToUi } from '@/core/task';
 import type { FileRange } from '../../pdfOutput/PdfFileWriter';
 import type { Decryptor } from '../encryption/Decryptor';
@@ -96,7 +95,7 @@ export class PdfSource {
   async readStreamData(stream: PDFStream): Promise<Uint8Array> {
     if (!(stream instanceof FileStream)) return stream.getContents();
     const { start, end } = await this.locateStreamData(stream);
-    const bytes = latin1fromString(await this.reader.readText(start, end));
+    const bytes = await this.reader.readBytes(start, end);
     return this.decryptor ? this.decryptor.decryptStream(bytes, stream) : bytes;
   }
 

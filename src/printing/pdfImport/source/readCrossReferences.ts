@@ -1,5 +1,4 @@
 import { PDFName, type PDFContext, type PDFDict } from '@cantoo/pdf-lib';
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { yieldToUi } from '@/core/task';
 import { getNumber, getNumbers } from '../../annotations/dictionaryValues';
 import type { BlockReader } from './BlockReader';
@@ -107,7 +106,7 @@ async function readStreamSection(
   const { object: stream } = await parseIndirectObject(reader, context, start);
   if (!(stream instanceof FileStream)) throw new PdfFormatError(`No section at offset ${start}.`);
   const end = await findStreamEnd(reader, stream, stream.dict.get(PDFName.Length));
-  const encodedBytes = latin1fromString(await reader.readText(stream.dataStart, end));
+  const encodedBytes = await reader.readBytes(stream.dataStart, end);
   const bytes = await decoder.decodeStream(stream.dict, encodedBytes);
 
   const widths = getNumbers(stream.dict, 'W');
