@@ -46,8 +46,10 @@ export function useNoteEditor(initialNote: Note, isTruncated: boolean): NoteEdit
     note,
     truncatedField,
     dismissTruncation: () => setTruncatedField(undefined),
-    changeTitle: title =>
-      applyEdit('title', limitEdit(latestNote.current.title, title, MAX_TITLE_CHARACTER_COUNT)),
+    changeTitle: title => {
+      const line = title.replace(/[\r\n]+/g, ' ');
+      applyEdit('title', limitEdit(latestNote.current.title, line, MAX_TITLE_CHARACTER_COUNT));
+    },
     changeBody: body =>
       applyEdit('body', limitEdit(latestNote.current.body, body, MAX_BODY_CHARACTER_COUNT)),
     appendImportedText: importedText => {

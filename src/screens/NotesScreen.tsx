@@ -67,7 +67,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
           icon={NotebookPen}
           tone="yellow"
           title="No notes yet"
-          message="Type, paste or import text in any language, then print it."
+          message="Type, paste or import text, then print it."
         >
           <Button label="New note" icon={Plus} onPress={startNote} />
           <Button label="Import .txt" icon={FileInput} variant="secondary" onPress={startImport} />

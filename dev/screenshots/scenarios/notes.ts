@@ -24,7 +24,9 @@ const writing: Scenario = {
   'notes-editor-new': app => app.tap('New note'),
   'notes-editor-saving': async app => {
     await app.device.updateSettings({ clockOffsetDays: -8 });
-    await app.getField('Note text').fill('Lemon drizzle cake\n225 g butter, 4 eggs, one lemon');
+    await app
+      .getField('Note text')
+      .fill('Lemon drizzle cake for the school fair\n225 g butter, 4 eggs');
   },
   'notes-editor-saved': async app => {
     await app.tap('Back');

@@ -120,7 +120,14 @@ describe('editing', () => {
     await startNote();
     await typeText('Packing list\nPassports');
 
-    expect(screen.getByPlaceholderText('Packing list')).toHaveAccessibleName('Title');
+    expect(screen.getByHintText('Packing list')).toHaveAccessibleName('Title');
+  });
+
+  it('keeps a pasted title on one line', async () => {
+    await startNote();
+    await typeText('Packing\nlist', 'Title');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Packing list');
   });
 
   it('cuts a title at 80 characters', async () => {

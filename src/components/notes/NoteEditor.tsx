@@ -89,14 +89,17 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
       <NoteFields editor={editor} />
       {hasBottomBar && (
         <BottomBar className="border-t border-border bg-card">
-          <View className={`gap-3 ${hasLargeText ? 'flex-col' : 'flex-row'}`}>
-            <Button
-              label="Import .txt"
-              icon={FileInput}
-              variant="secondary"
-              onPress={startImport}
-              className="grow"
-            />
+          <View className="flex-row gap-3">
+            {/* At a large font scale only Print fits, and the menu has the import. */}
+            {!hasLargeText && (
+              <Button
+                label="Import .txt"
+                icon={FileInput}
+                variant="secondary"
+                onPress={startImport}
+                className="grow"
+              />
+            )}
             <Button
               label="Print"
               icon={Printer}

@@ -1,12 +1,15 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import type { NoteEditorState } from '@/hooks/useNoteEditor';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getDefaultTitle, isNoteEmpty } from '@/notes/note';
 import { TextField } from '../common/TextField';
 import { NoteNotices } from './NoteNotices';
 import { NoteStatusLine } from './NoteStatusLine';
+import { NoteTitleField } from './NoteTitleField';
+
+/** In a shorter window, all the space above the keyboard goes to the text being typed. */
+const MIN_TITLE_WINDOW_HEIGHT = 600;
 
 export function NoteFields({ editor }: { editor: NoteEditorState }): ReactElement {
   const { note, changeTitle, changeBody } = editor;
@@ -14,24 +17,19 @@ export function NoteFields({ editor }: { editor: NoteEditorState }): ReactElemen
   const [isNewNote] = useState(() => isNoteEmpty(note));
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { isShort, hasLargeText } = useWindowLayout();
-  // With little height above the keyboard, all of it goes to the text being typed.
-  const isTitleHidden = isBodyFocused && isKeyboardVisible && (isShort || hasLargeText);
+  const { height, fontScale } = useWindowDimensions();
+  const isTitleHidden =
+    isBodyFocused && isKeyboardVisible && height < MIN_TITLE_WINDOW_HEIGHT * fontScale;
 
   return (
     <View className="w-full max-w-readable flex-1 self-center">
       {!isTitleHidden && (
         <View className="px-5">
-          <TextField
-            aria-label="Title"
-            placeholder={getDefaultTitle(note.body) || 'Title'}
-            value={note.title}
-            onChangeText={changeTitle}
-            onSubmitEditing={() => bodyInput.current?.focus()}
-            submitBehavior="submit"
-            returnKeyType="next"
-            disableFullscreenUI
-            className="min-h-11 p-0 text-heading font-bold tracking-tight"
+          <NoteTitleField
+            title={note.title}
+            defaultTitle={getDefaultTitle(note.body)}
+            onChange={changeTitle}
+            onSubmit={() => bodyInput.current?.focus()}
           />
           <NoteStatusLine note={note} />
         </View>
