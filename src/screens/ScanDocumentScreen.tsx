@@ -42,7 +42,6 @@ export function ScanDocumentScreen({
       <ScanBottomBar
         scan={scan}
         onAddPage={() => navigation.navigate('Scanner', { scanId: scan.id })}
-        className="border-t border-border bg-card"
       >
         <Button
           label="Print"

@@ -30,7 +30,7 @@ export function ScansScreen({ navigation }: ScreenProps<'Scans'>): ReactElement 
         />
       ) : (
         <>
-          <View className="w-full max-w-readable self-center px-4 pb-1.5 pt-1">
+          <View className="px-4 pb-1.5 pt-1">
             <SearchField label="Search scans" value={query} onChange={setQuery} />
           </View>
           {matchingScans.length > 0 ? (

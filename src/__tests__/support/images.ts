@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import type { Rect } from '@/core/geometry';
 import type { RgbaImage } from '../../../dev/shared/PdfiumRenderer';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -91,7 +92,27 @@ export function isGrayscale(image: RgbaImage): boolean {
   return measureCoverage(image, hasHue) === 0;
 }
 
+const isInk = (color: Rgb): boolean => Math.min(...color) < 255 - CHANNEL_TOLERANCE;
+
 /** Returns the fraction of pixels that are not white. */
 export function measureInkCoverage(image: RgbaImage): number {
-  return measureCoverage(image, color => Math.min(...color) < 255 - CHANNEL_TOLERANCE);
+  return measureCoverage(image, isInk);
+}
+
+/** Bounds the pixels that are not white, between two fractions of the height. In pixels. */
+export function findInkBounds(
+  { widthPx, heightPx, pixels }: RgbaImage,
+  startY = 0,
+  endY = 1,
+): Rect {
+  let [left, top, right, bottom] = [widthPx, heightPx, 0, 0];
+  for (let row = Math.floor(startY * heightPx); row < Math.floor(endY * heightPx); row++) {
+    for (let column = 0; column < widthPx; column++) {
+      const offset = (row * widthPx + column) * 4;
+      if (!isInk([pixels[offset], pixels[offset + 1], pixels[offset + 2]])) continue;
+      [left, right] = [Math.min(left, column), Math.max(right, column + 1)];
+      [top, bottom] = [Math.min(top, row), row + 1];
+    }
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const SCREEN_PADDING = 16;
 const TILE_GAP = 12;
-const DEFAULT_TILE_WIDTH = 180;
+const DEFAULT_TILE_WIDTHS = { landscapePhone: 140, phone: 180, tablet: 220 };
 /** A tile narrows to this share of its preferred width before a column is dropped. */
 const MIN_TILE_SHARE = 0.75;
 /** Tiles widen with the font scale up to this factor, so that their labels still fit. */
@@ -16,6 +17,12 @@ interface TileGridProps<Item> {
   header?: ReactElement;
   bottomPadding?: number;
   preferredTileWidth?: number;
+}
+
+function useDefaultTileWidth(): number {
+  const { isShort, isWide } = useWindowLayout();
+  if (isShort) return DEFAULT_TILE_WIDTHS.landscapePhone;
+  return isWide ? DEFAULT_TILE_WIDTHS.tablet : DEFAULT_TILE_WIDTHS.phone;
 }
 
 function useColumns(preferredWidth: number): { columnCount: number; tileWidth: number } {
@@ -40,9 +47,10 @@ export function TileGrid<Item extends { id: string }>({
   renderTile,
   header,
   bottomPadding = TILE_GAP,
-  preferredTileWidth = DEFAULT_TILE_WIDTH,
+  preferredTileWidth,
 }: TileGridProps<Item>): ReactElement {
-  const { columnCount, tileWidth } = useColumns(preferredTileWidth);
+  const defaultTileWidth = useDefaultTileWidth();
+  const { columnCount, tileWidth } = useColumns(preferredTileWidth ?? defaultTileWidth);
   return (
     <FlatList
       // FlatList cannot change `numColumns` while it is mounted.

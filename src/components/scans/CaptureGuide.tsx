@@ -29,12 +29,15 @@ interface CaptureGuideProps {
 export function CaptureGuide({ session, capture }: CaptureGuideProps): ReactElement {
   return (
     <View
-      className={`flex-1 justify-end px-4 pb-8 ${capture.isCapturing ? 'bg-black/40' : 'bg-transparent'}`}
+      className={`flex-1 justify-end px-4 pb-6 ${capture.isCapturing ? 'bg-black/40' : 'bg-transparent'}`}
     >
       {session.kind === 'idCard' && <CardFrame />}
       {capture.error ? (
         <View className="w-full max-w-md self-center">
-          <Notice tone="error" message={capture.error.message} />
+          <Notice
+            tone="error"
+            message={[capture.error.message, capture.error.hint].filter(Boolean).join('. ')}
+          />
         </View>
       ) : (
         <View className="self-center rounded-2xl bg-black/70 px-3.5 py-1.5">

@@ -24,10 +24,8 @@ export function CropReview({ scan, destination }: CropReviewProps): ReactElement
       <TileGrid
         items={review.items}
         header={
-          <View className="w-full max-w-readable gap-3 self-center">
-            <AppText tone="muted" className="text-center">
-              Tap a page to adjust its outline.
-            </AppText>
+          <View className="gap-3">
+            <AppText tone="muted">Tap a page to adjust its outline.</AppText>
             {scan.kind === 'document' && <StraightenRow />}
           </View>
         }
@@ -44,14 +42,16 @@ export function CropReview({ scan, destination }: CropReviewProps): ReactElement
       />
       <BottomBar>
         <View className="flex-row gap-3">
+          {review.hasUnreviewedPages && (
+            <Button
+              label="Don’t crop"
+              variant="secondary"
+              onPress={review.keepWholePhotos}
+              className="flex-1"
+            />
+          )}
           <Button
-            label="Don’t crop"
-            variant="secondary"
-            onPress={review.keepWholePhotos}
-            className="flex-1"
-          />
-          <Button
-            label="Crop all"
+            label={review.hasUnreviewedPages ? 'Crop all' : 'Continue'}
             isBusy={review.isDetecting}
             onPress={review.acceptCrops}
             className="flex-1"

@@ -1,33 +1,30 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { useWindowDimensions, View } from 'react-native';
 import { getRemainingPageCount, type ScanDoc } from '@/scanning/scanDoc';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
+
+/** On a narrower screen the icon would make the label wrap. */
+const MIN_WIDTH_FOR_ICON = 350;
 
 interface ScanBottomBarProps {
   scan: ScanDoc;
   onAddPage: () => void;
   /** The screen's main button. */
   children: ReactNode;
-  className?: string;
 }
 
-export function ScanBottomBar({
-  scan,
-  onAddPage,
-  children,
-  className,
-}: ScanBottomBarProps): ReactElement {
-  const { hasLargeText } = useWindowLayout();
+export function ScanBottomBar({ scan, onAddPage, children }: ScanBottomBarProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   return (
-    <BottomBar className={className}>
+    <BottomBar>
       <View className="flex-row gap-3">
         {getRemainingPageCount(scan.kind, scan.pages.length) > 0 && (
           <Button
             label={scan.kind === 'idCard' ? 'Scan back' : 'Add page'}
-            icon={hasLargeText ? undefined : Plus}
+            icon={hasRoomForIcon ? Plus : undefined}
             variant="secondary"
             onPress={onAddPage}
             className="flex-1"

@@ -39,7 +39,7 @@ export function ScanCard({ scan, width, onOpen, onOpenMenu }: ScanCardProps): Re
           <AppText numberOfLines={2} className="font-semibold">
             {scan.title}
           </AppText>
-          <AppText variant="footnote" tone="muted" className="pr-5">
+          <AppText variant="footnote" tone="muted" className="pr-4">
             {description}
           </AppText>
         </View>

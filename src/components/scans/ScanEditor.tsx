@@ -4,6 +4,7 @@ import { useEditorExits } from '@/hooks/scans/useEditorExits';
 import { useEditorTools } from '@/hooks/scans/useEditorTools';
 import { usePageEditor } from '@/hooks/scans/usePageEditor';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
 import { BackButton } from '../common/BackButton';
 import { Button } from '../common/Button';
@@ -30,6 +31,8 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
   const tools = useEditorTools(scan, pageIndex, editor);
   const exits = useEditorExits(scan.id, editor);
   const { page, edit } = editor;
+  const { isWide, isShort } = useWindowLayout();
+  const isTablet = isWide && !isShort;
 
   const pageName = formatPageName(scan.kind, pageIndex);
   const title = scan.kind === 'idCard' ? pageName : `${pageName} of ${scan.pages.length}`;
@@ -65,7 +68,7 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
       <ScrollView
         className="grow-0"
         alwaysBounceVertical={false}
-        contentContainerClassName="w-full max-w-readable gap-0.5 self-center"
+        contentContainerClassName={`w-full max-w-readable self-center ${isTablet ? 'gap-5 py-3' : 'gap-0.5'}`}
       >
         <PageStepper pageIndex={pageIndex} pageCount={scan.pages.length} onChange={onPageChange}>
           <EditorHints

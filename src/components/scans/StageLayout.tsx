@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 interface StageLayoutProps {
@@ -13,17 +14,22 @@ interface StageLayoutProps {
 export function StageLayout({ header, stage, controls }: StageLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const { isShort } = useWindowLayout();
+  const insets = useSafeAreaInsets();
   const isSideBySide = !!controls && width > height;
   // A phone in landscape gives the stage its full height.
   const isHeaderAtSide = isSideBySide && isShort;
+  const sidePanelClasses = isShort ? 'w-[360px] max-w-[58%]' : 'w-[420px] max-w-[50%] px-4';
   return (
     <View className="flex-1">
       {!isHeaderAtSide && header}
       <View className={`flex-1 ${isSideBySide ? 'flex-row' : 'flex-col'}`}>
-        <View className={`min-h-44 flex-1 ${controls ? 'bg-preview' : 'bg-background'}`}>
-          {stage}
+        <View
+          className={`min-h-44 flex-1 ${controls ? 'bg-preview' : 'bg-background'}`}
+          style={{ paddingBottom: isSideBySide ? insets.bottom : 0 }}
+        >
+          <View className="flex-1">{stage}</View>
         </View>
-        <View className={isSideBySide ? 'w-[360px] max-w-[58%]' : 'shrink'}>
+        <View className={isSideBySide ? sidePanelClasses : 'shrink'}>
           {isHeaderAtSide && header}
           <View className="shrink grow justify-center">{controls}</View>
         </View>

@@ -14,7 +14,7 @@ export function StraightenRow(): ReactElement {
       <View className="flex-1">
         <AppText className="font-semibold">Straighten</AppText>
         <AppText variant="footnote" tone="muted">
-          Flattens pages that are at an angle
+          Flattens tilted pages
         </AppText>
       </View>
       <Switch

@@ -19,6 +19,7 @@ export interface ReviewItem {
 
 export interface CropReview {
   items: ReviewItem[];
+  hasUnreviewedPages: boolean;
   isDetecting: boolean;
   acceptCrops: () => void;
   keepWholePhotos: () => void;
@@ -65,6 +66,7 @@ export function useCropReview(scan: ScanDoc, destination: ScanDestination): Crop
         return { id: page.id, page, pageIndex, quad };
       })
       .filter(({ page }) => !page.isCropReviewed || initialPageIds.includes(page.id)),
+    hasUnreviewedPages: unreviewedPages.length > 0,
     isDetecting: pendingPage !== undefined,
     acceptCrops: () => saveQuads(detectedQuads),
     keepWholePhotos: () => saveQuads({}),
