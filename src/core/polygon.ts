@@ -4,6 +4,11 @@ export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
+/** Returns the point that is `fraction` of the way from `start` to `end`. */
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + fraction * (end.x - start.x), y: start.y + fraction * (end.y - start.y) };
+}
+
 /** Positive if the path from `start` through `corner` to `end` turns clockwise on screen. */
 export function getCrossProduct(start: Point, corner: Point, end: Point): number {
   return (corner.x - start.x) * (end.y - corner.y) - (corner.y - start.y) * (end.x - corner.x);

@@ -1,8 +1,6 @@
 import type { Size } from '@/core/geometry';
 import type { RgbaImage } from '@/imaging/resampling';
-
-/** Colour varies less than brightness does, but it separates white paper from a pale desk. */
-export const CHROMA_GAIN = 1.5;
+import { CHROMA_GAIN } from './pixels';
 
 /** One value a pixel, row by row. The outermost pixels are 0. */
 export interface Gradients extends Size {
@@ -32,7 +30,6 @@ export function computeGradients({ width, height, data }: RgbaImage): Gradients 
       const chromaY = CHROMA_GAIN * (redY - blueY);
       const greenEnergy = greenX * greenX + greenY * greenY;
       const chromaEnergy = chromaX * chromaX + chromaY * chromaY;
-      // Green stands for brightness, which saves a conversion of every pixel.
       const isChroma = chromaEnergy > greenEnergy;
       x[index] = isChroma ? chromaX : greenX;
       y[index] = isChroma ? chromaY : greenY;

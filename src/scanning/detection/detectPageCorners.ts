@@ -7,9 +7,11 @@ import { computeGradients } from './computeGradients';
 import { findCandidates } from './findCandidates';
 import { findEdgePoints } from './findEdgePoints';
 import { findLines } from './findLines';
+import { createInkMap } from './inkMap';
 import { createLine, type Line } from './line';
 import { refineCorners } from './refineCorners';
 import { scoreCandidate } from './scoreCandidate';
+import { selectPage } from './selectPage';
 import { traceLine } from './traceLine';
 
 /** The distances in pixels in this directory are for images of these sizes. */
@@ -39,22 +41,22 @@ export async function detectPageCorners(
   await yieldToUi(task);
   const lines = findLines(edges);
   await yieldToUi(task);
+  const analysis = { image: search, edges, ink: createInkMap(edges) };
   const traces = [
-    ...lines.map(line => traceLine(search, edges, line, false)),
-    ...getFrameLines(search).map(line => traceLine(search, edges, line, true)),
+    ...lines.map(line => traceLine(analysis, line, false)),
+    ...getFrameLines(search).map(line => traceLine(analysis, line, true)),
   ];
-  const candidates = findCandidates(traces, search);
-  if (candidates.length === 0) return undefined;
   await yieldToUi(task);
-  const scores = candidates.map(candidate => scoreCandidate(search, candidate));
-  const bestScore = Math.max(...scores);
-  const { corners } = candidates[scores.indexOf(bestScore)];
+  const candidates = findCandidates(traces, search);
+  await yieldToUi(task);
+  const page = selectPage(candidates.map(candidate => scoreCandidate(analysis, candidate)));
+  if (!page) return undefined;
   await yieldToUi(task);
   const detailScale = { width: detail.width / search.width, height: detail.height / search.height };
-  const refinedCorners = refineCorners(detail, scaleCorners(corners, detailScale));
+  const refinedCorners = refineCorners(detail, scaleCorners(page.corners, detailScale));
   return {
     corners: normalizeCorners(refinedCorners, detail),
-    confidence: 1 / (1 + Math.exp(-bestScore)),
+    confidence: 1 / (1 + Math.exp(-page.score)),
   };
 }
 

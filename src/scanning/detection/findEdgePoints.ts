@@ -1,16 +1,19 @@
 import type { Point, Size } from '@/core/geometry';
 import type { RgbaImage } from '@/imaging/resampling';
-import { CHROMA_GAIN, type Gradients } from './computeGradients';
+import type { Gradients } from './computeGradients';
+import { CHROMA_GAIN } from './pixels';
 
 /** In gray levels. White paper on a white desk differs by little more. */
 const MIN_MAGNITUDE = 3;
 /** The magnitude and the step at which an edge counts half. */
-const HALF_MAGNITUDE = 4;
-const HALF_STEP = 12;
-const THIN_LINE_WEIGHT = 0.3;
+const HALF_MAGNITUDE = 3;
+const HALF_STEP = 10;
+const THIN_LINE_WEIGHT = 0.15;
 const NEAR_FLANK_PX = 2;
 const FAR_FLANK_PX = 4;
+/** Ink is a stroke this much darker than a ground of at least this brightness. */
 const MIN_INK_CONTRAST = 0.1;
+const MIN_PAPER_BRIGHTNESS = 90;
 
 export interface EdgePoint extends Point {
   /** The unit vector across the edge. Its sign has no meaning. */
@@ -72,7 +75,9 @@ function createEdgePoint(
     strength,
     weight: strength * (THIN_LINE_WEIGHT + ((1 - THIN_LINE_WEIGHT) * step) / (step + HALF_STEP)),
     isInk:
-      step < magnitude && magnitude > MIN_INK_CONTRAST * data[after + 1] && data[after + 1] > 90,
+      step < magnitude &&
+      magnitude > MIN_INK_CONTRAST * data[after + 1] &&
+      data[after + 1] > MIN_PAPER_BRIGHTNESS,
   };
 }
 

@@ -6,14 +6,14 @@ import { fitLine, getAngleSine, getLineOffset, type Line } from './line';
 const MAX_SEGMENT_COUNT = 250;
 const MIN_LINE_WEIGHT = 3;
 /** A segment joins a line if its ends are this close to it. */
-const MAX_OFFSET_PX = 1.5;
+const MAX_OFFSET_PX = 2;
 /** The tolerance grows by this much for each pixel of distance, because paper is seldom flat. */
 const OFFSET_SLOPE = 0.015;
 const MAX_MERGE_SINE = Math.sin(Math.PI / 24);
 /** Lines of print share one direction. A limit for each keeps room for the other two sides. */
 const MAX_LINES_PER_DIRECTION = 20;
 const SAME_DIRECTION_COSINE = Math.cos(Math.PI / 9);
-const MAX_LINE_COUNT = 60;
+const MAX_LINE_COUNT = 66;
 
 interface FittedLine {
   line: Line;

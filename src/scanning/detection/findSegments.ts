@@ -1,10 +1,10 @@
 import type { EdgeMap, EdgePoint } from './findEdgePoints';
 
 /** Shorter runs are texture. */
-const MIN_POINT_COUNT = 7;
+const MIN_POINT_COUNT = 8;
 /** A point joins a segment if its normal is within this angle of the segment's mean normal. */
-const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 10);
-const MAX_GAP_PX = 2;
+const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 8);
+const MAX_GAP_PX = 3;
 
 /** Groups the edge points into unbroken runs of one direction. */
 export function findSegments(edges: EdgeMap): EdgePoint[][] {

@@ -2,7 +2,7 @@ import type { Point } from '@/core/geometry';
 import { getDistance, getVertex, mapCorners, type Quadrilateral } from '@/core/polygon';
 import type { RgbaImage } from '@/imaging/resampling';
 import { createLine, getCrossingPosition, getLinePoint, type Line } from './line';
-import { getColorDifference, getPixelOffset } from './traceLine';
+import { getPixelDistance, getPixelOffset, saturateValue } from './pixels';
 
 const SAMPLE_COUNT = 32;
 /** How far each end of a side can move. */
@@ -49,15 +49,11 @@ function measureProfile(image: RgbaImage, line: Line, position: number): number[
     const { x, y } = getLinePoint(line, position, index - SEARCH_RADIUS_PX - 1);
     return getPixelOffset(image, x, y);
   });
-  return pixels.slice(2).map((right, index) => {
-    const left = pixels[index];
-    const difference = getColorDifference(
-      data[right] - data[left],
-      data[right + 1] - data[left + 1],
-      data[right + 2] - data[left + 2],
+  return pixels
+    .slice(2)
+    .map((pixel, index) =>
+      saturateValue(getPixelDistance(data, pixels[index], pixel), HALF_CONTRAST),
     );
-    return difference / (difference + HALF_CONTRAST);
-  });
 }
 
 function sumProfiles(profiles: number[][], startOffset: number, endOffset: number): number {

@@ -1,100 +1,130 @@
 import type { RgbaImage } from '@/imaging/resampling';
-import { CHROMA_GAIN } from './computeGradients';
 import type { EdgeMap, EdgePoint } from './findEdgePoints';
+import { getInk, type InkMap } from './inkMap';
 import { clipLine, type Line } from './line';
+import { getPixelDistance, getPixelOffset, saturateValue } from './pixels';
 
-const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 9);
-const SIDEWAYS_OFFSETS = [0, -1, 1, -2, 2];
 const SAMPLE_SPACING_PX = 3;
-/** How far beside the line its two colours are read. */
-const FLANK_OFFSET_PX = 3;
-/** The colour difference, in gray levels, that counts half. */
-const HALF_CONTRAST = 15;
+/** How far beside the line its colours and its ink are read. */
+const COLOR_OFFSET_PX = 3;
+const INK_OFFSET_PX = 6;
+/** An edge supports the line if it is this close to it, nearest first, and runs along it. */
+const EDGE_OFFSETS_PX = [0, -1, 1, -2, 2];
+const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 9);
+const HALF_CONTRAST = 12;
 
-/** What the image shows along a line. Each array is a running sum, so any range costs two reads. */
+/** The search image and what the earlier steps found in it. */
+export interface ImageAnalysis {
+  image: RgbaImage;
+  edges: EdgeMap;
+  ink: InkMap;
+}
+
+/** Element i is the sum of the first i samples, so the mean of any range costs two reads. */
+export type RunningSums = Float32Array;
+
+export interface Flank {
+  red: RunningSums;
+  green: RunningSums;
+  blue: RunningSums;
+  ink: RunningSums;
+}
+
+/** What the image shows along a line. */
 export interface LineTrace {
   line: Line;
+  /** Whether the line is an edge of the image itself. */
   isFrame: boolean;
   startPosition: number;
   sampleCount: number;
   /** 0 to 1 a sample: the strength of an edge along the line. */
-  support: Float32Array;
-  /** 0 to 1 a sample: how much the colours of the two sides differ. */
-  contrast: Float32Array;
-  /** Red, green and blue. */
-  leftColor: Float32Array[];
-  rightColor: Float32Array[];
+  support: RunningSums;
+  /** 0 to 1 a sample: how much the colours on the two sides of that edge differ. */
+  contrast: RunningSums;
+  left: Flank;
+  right: Flank;
 }
 
-export function traceLine(
-  image: RgbaImage,
-  edges: EdgeMap,
-  line: Line,
-  isFrame: boolean,
-): LineTrace {
-  const { width, height, data } = image;
-  const [startPosition, endPosition] = clipLine(line, width, height);
+export function traceLine(analysis: ImageAnalysis, line: Line, isFrame: boolean): LineTrace {
+  const { image, edges } = analysis;
+  const [startPosition, endPosition] = clipLine(line, image.width, image.height);
   const sampleCount = Math.max(1, Math.round((endPosition - startPosition) / SAMPLE_SPACING_PX));
-  const createSums = (): Float32Array => new Float32Array(sampleCount + 1);
-  const support = createSums();
-  const contrast = createSums();
-  const leftColor = [createSums(), createSums(), createSums()];
-  const rightColor = [createSums(), createSums(), createSums()];
-  const offsetX = -FLANK_OFFSET_PX * line.directionY;
-  const offsetY = FLANK_OFFSET_PX * line.directionX;
+  const support = new Float32Array(sampleCount + 1);
+  const contrast = new Float32Array(sampleCount + 1);
+  const [left, right] = [createFlank(sampleCount), createFlank(sampleCount)];
   for (let sample = 0; sample < sampleCount; sample++) {
     const position = startPosition + (sample + 0.5) * SAMPLE_SPACING_PX;
     const x = line.x + position * line.directionX;
     const y = line.y + position * line.directionY;
-    const left = getPixelOffset(image, x - offsetX, y - offsetY);
-    const right = getPixelOffset(image, x + offsetX, y + offsetY);
-    const difference = getColorDifference(
-      data[right] - data[left],
-      data[right + 1] - data[left + 1],
-      data[right + 2] - data[left + 2],
+    const leftPixel = sampleFlank(analysis, left, sample, x, y, line.directionY, -line.directionX);
+    const rightPixel = sampleFlank(
+      analysis,
+      right,
+      sample,
+      x,
+      y,
+      -line.directionY,
+      line.directionX,
     );
-    const point = isFrame ? undefined : findAlignedPoint(edges, line, position);
+    const point = isFrame ? undefined : findAlignedPoint(edges, line, x, y);
+    const difference = point ? getPixelDistance(image.data, leftPixel, rightPixel) : 0;
     support[sample + 1] = support[sample] + (point ? point.strength : 0);
-    contrast[sample + 1] =
-      contrast[sample] + (point ? difference / (difference + HALF_CONTRAST) : 0);
-    for (let channel = 0; channel < 3; channel++) {
-      leftColor[channel][sample + 1] = leftColor[channel][sample] + data[left + channel];
-      rightColor[channel][sample + 1] = rightColor[channel][sample] + data[right + channel];
-    }
+    contrast[sample + 1] = contrast[sample] + saturateValue(difference, HALF_CONTRAST);
   }
-  return { line, isFrame, startPosition, sampleCount, support, contrast, leftColor, rightColor };
+  return { line, isFrame, startPosition, sampleCount, support, contrast, left, right };
 }
 
-/** Returns the index in a trace's sums of `position`. It is outside them beyond the image. */
+/** Returns the sample index of `position`. Beyond the image, it is outside the trace. */
 export function getSampleIndex(trace: LineTrace, position: number): number {
   return Math.round((position - trace.startPosition) / SAMPLE_SPACING_PX);
 }
 
-/** Returns the byte offset of the pixel nearest to (x, y). */
-export function getPixelOffset({ width, height }: RgbaImage, x: number, y: number): number {
-  const column = x < 0 ? 0 : x < width ? x | 0 : width - 1;
-  const row = y < 0 ? 0 : y < height ? y | 0 : height - 1;
-  return 4 * (row * width + column);
+/** Returns the mean of the samples between two indexes that are inside the image, or 0. */
+export function getRangeMean(sums: RunningSums, startIndex: number, endIndex: number): number {
+  const lastIndex = sums.length - 1;
+  const start = startIndex < 0 ? 0 : startIndex < lastIndex ? startIndex : lastIndex;
+  const end = endIndex < 0 ? 0 : endIndex < lastIndex ? endIndex : lastIndex;
+  return start === end ? 0 : (sums[end] - sums[start]) / (end - start);
 }
 
-/** Returns the size in gray levels of a difference of red, green and blue. */
-export function getColorDifference(red: number, green: number, blue: number): number {
-  const redGreen = CHROMA_GAIN * (red - green);
-  const blueGreen = CHROMA_GAIN * (blue - green);
-  return Math.sqrt(green * green + redGreen * redGreen + blueGreen * blueGreen);
+function createFlank(sampleCount: number): Flank {
+  const [red, green, blue, ink] = Array.from(
+    { length: 4 },
+    () => new Float32Array(sampleCount + 1),
+  );
+  return { red, green, blue, ink };
 }
 
-/** Returns the nearest edge point that runs along `line` at `position`, if any. */
+/** Adds what lies along the normal from (x, y) to `flank`. Returns the byte offset of its colour. */
+function sampleFlank(
+  { image, ink }: ImageAnalysis,
+  flank: Flank,
+  sample: number,
+  x: number,
+  y: number,
+  normalX: number,
+  normalY: number,
+): number {
+  const pixel = getPixelOffset(image, x + COLOR_OFFSET_PX * normalX, y + COLOR_OFFSET_PX * normalY);
+  flank.red[sample + 1] = flank.red[sample] + image.data[pixel];
+  flank.green[sample + 1] = flank.green[sample] + image.data[pixel + 1];
+  flank.blue[sample + 1] = flank.blue[sample] + image.data[pixel + 2];
+  flank.ink[sample + 1] =
+    flank.ink[sample] + getInk(ink, x + INK_OFFSET_PX * normalX, y + INK_OFFSET_PX * normalY);
+  return pixel;
+}
+
 function findAlignedPoint(
   { width, points, pointIndexes }: EdgeMap,
-  { x, y, directionX, directionY }: Line,
-  position: number,
+  { directionX, directionY }: Line,
+  x: number,
+  y: number,
 ): EdgePoint | undefined {
-  const index = ((y + position * directionY) | 0) * width + ((x + position * directionX) | 0);
+  const index = (y | 0) * width + (x | 0);
   const stride = directionX * directionX > 0.5 ? width : 1;
-  for (let side = 0; side < SIDEWAYS_OFFSETS.length; side++) {
-    const pointIndex = pointIndexes[index + SIDEWAYS_OFFSETS[side] * stride];
-    if (!(pointIndex >= 0)) continue;
+  for (let step = 0; step < EDGE_OFFSETS_PX.length; step++) {
+    const pointIndex = pointIndexes[index + EDGE_OFFSETS_PX[step] * stride] ?? -1;
+    if (pointIndex < 0) continue;
     const point = points[pointIndex];
     const alignment = point.normalY * directionX - point.normalX * directionY;
     if (Math.abs(alignment) > MIN_ALIGNMENT_COSINE) return point;
