@@ -22,7 +22,7 @@ const OUTCOMES_BY_MESSAGE = new Map<string, ImportOutcome>([
 
 /** Takes the route of the Documents tile. */
 export async function importDocument(services: NodeServices, file: string): Promise<ImportResult> {
-  const files = [await createIncomingFile(file)];
+  const files = [createIncomingFile(file)];
   return importFiles(services, { files, origin: 'browser', jobAssets: [] }, createDetachedTask());
 }
 
@@ -63,11 +63,8 @@ export async function checkTextEntry({
 }: TextEntry): Promise<void> {
   const services = await createNodeServices();
   if (userSelectedEncoding) {
-    await assert.rejects(
-      importText(services, await createIncomingFile(file)),
-      UnknownEncodingError,
-    );
+    await assert.rejects(importText(services, createIncomingFile(file)), UnknownEncodingError);
   }
-  const { text } = await importText(services, await createIncomingFile(file), userSelectedEncoding);
+  const { text } = await importText(services, createIncomingFile(file), userSelectedEncoding);
   assert.equal(text, expectedText);
 }

@@ -21,7 +21,7 @@ import {
   getNumber,
   listItems,
 } from './dictionaryValues';
-import { drawField, isStoredAppearanceStale } from './fields/drawField';
+import { drawField } from './fields/drawField';
 import { drawMarkup } from './markup/drawMarkup';
 import { PageOverlay } from './pageOverlay';
 import { isolateGraphicsState } from './paths';
@@ -78,11 +78,8 @@ function drawAnnotation(annotation: Annotation): PDFOperator[] {
 }
 
 function drawAppearance(annotation: Annotation): PDFOperator[] {
-  if (annotation.subtype !== 'Widget') {
-    return drawStoredAppearance(annotation) ?? drawMarkup(annotation);
-  }
-  if (isStoredAppearanceStale(annotation)) return drawField(annotation);
-  return drawStoredAppearance(annotation) ?? drawField(annotation);
+  if (annotation.subtype === 'Widget') return drawField(annotation);
+  return drawStoredAppearance(annotation) ?? drawMarkup(annotation);
 }
 
 function applyBlendMode({ dictionary, overlay }: Annotation): PDFOperator[] {

@@ -151,6 +151,13 @@ describe('labels without an appearance', () => {
     expectPageColor(page, 140, 86, YELLOW);
   });
 
+  it('prints free text that has only rich text', async () => {
+    const richText =
+      '<?xml version="1.0"?><body><p><b>Caf&#xE9;</b> &amp; tea</p><p>&#163;3</p></body>';
+    const page = await flattenAnnotation({ Subtype: 'FreeText', RC: PDFString.of(richText) });
+    expect(page.text).toBe('Café & tea\r\n£3');
+  });
+
   it.each(['NotApproved', 'SBNotApproved'])('spells out the stamp %s', async name => {
     expect((await flattenAnnotation({ Subtype: 'Stamp', Name: name })).text).toBe('NOT APPROVED');
   });

@@ -121,6 +121,24 @@ describe('incomplete streams', () => {
   });
 });
 
+describe('a ZapfDingbats font with a Latin encoding', () => {
+  it('is replaced, so that its code still means a tick', async () => {
+    const font = {
+      Type: 'Font',
+      Subtype: 'Type1',
+      BaseFont: 'ZapfDingbats',
+      Encoding: 'WinAnsiEncoding',
+    };
+    const page = await flattenPage(context => {
+      const appearance = createAppearance(context, 'BT /F1 10 Tf 1 1 Td (4) Tj ET', {
+        Resources: { Font: { F1: font } },
+      });
+      return { annotations: [{ Subtype: 'Widget', FT: 'Btn', AP: { N: appearance } }] };
+    });
+    expect(page.text).toBe('✔');
+  });
+});
+
 describe('blending', () => {
   const flattenOverBlackBar = (operators: string, streamEntries: Entries, entries: Entries) =>
     flattenPage(context => ({
@@ -167,6 +185,22 @@ describe('NeedAppearances', () => {
 
   it("keeps a text field's appearance when it is false", async () => {
     expectPageColor(await flattenField(TEXT_FIELD, false), 100, 100, RED);
+  });
+
+  it("draws the frame that a button's stored mark lacks", async () => {
+    const page = await flattenPage(context => ({
+      annotations: [
+        {
+          Subtype: 'Widget',
+          FT: 'Btn',
+          MK: { BG: [0, 0, 1] },
+          AP: { N: createAppearance(context, '4 4 2 2 re f') },
+        },
+      ],
+      form: { NeedAppearances: true },
+    }));
+    expectPageColor(page, 60, 100, BLUE);
+    expectPageColor(page, 100, 100, BLACK);
   });
 
   it("never replaces a signature's appearance", async () => {

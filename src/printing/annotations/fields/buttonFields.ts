@@ -6,19 +6,9 @@ import { readDefaultAppearance } from '../text/defaultAppearance';
 import { drawSingleLine, styleText } from '../text/textLayout';
 import { OFF_STATE, getButtonState, getFieldType, hasFieldFlag } from './fieldValues';
 
-const CHECK_MARK = '✔';
-
 /** The caption of a check box or radio button is a character code of ZapfDingbats. */
-const MARKS = new Map([
-  ['3', '✓'],
-  ['4', CHECK_MARK],
-  ['5', '✕'],
-  ['8', '✘'],
-  ['H', '★'],
-  ['l', '●'],
-  ['n', '■'],
-  ['u', '◆'],
-]);
+const TICK_CAPTION = '4';
+const DOT_CAPTION = 'l';
 
 /** The gap around a radio button's dot, as a fraction of the button's size. */
 const DOT_INSET_RATIO = 0.25;
@@ -27,7 +17,7 @@ export function isRoundButton(widget: Annotation): boolean {
   const { dictionary } = widget;
   const isRadio =
     getFieldType(dictionary) === 'Btn' && hasFieldFlag(dictionary, AcroButtonFlags.Radio);
-  return isRadio && ['', 'l'].includes(getCaption(widget));
+  return isRadio && ['', DOT_CAPTION].includes(getCaption(widget));
 }
 
 export function drawButtonCaption(widget: Annotation, box: Box): PDFOperator[] {
@@ -43,7 +33,7 @@ export function drawButtonMark(widget: Annotation, box: Box): PDFOperator[] {
     const dot = insetBox(box, Math.min(box.width, box.height) * DOT_INSET_RATIO);
     return paintPath(traceEllipse(dot), { fillColor: readDefaultAppearance(widget).color });
   }
-  const mark = MARKS.get(getCaption(widget)) ?? CHECK_MARK;
+  const mark = getCaption(widget).trim() || TICK_CAPTION;
   const style = { fontName: 'ZapfDingbats', alignment: TextAlignment.Center };
   return drawSingleLine(styleText(widget, mark, style), box);
 }

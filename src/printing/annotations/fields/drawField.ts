@@ -3,28 +3,29 @@ import type { Annotation } from '../annotation';
 import { drawBorder, readBorder, type Border } from '../border';
 import { getColor, getDictionary, getEntry, getNumber, type Box } from '../dictionaryValues';
 import { drawRotatedInBox, insetBox, paintPath, traceBox, traceEllipse } from '../paths';
+import { drawStoredAppearance } from '../storedAppearance';
 import { drawButtonCaption, drawButtonMark, isRoundButton } from './buttonFields';
 import { getFieldType, hasFieldFlag } from './fieldValues';
 import { drawComboBox, drawListBox, drawTextField } from './textFields';
 
 /**
- * /NeedAppearances says that values were set without redrawing them. A signature's appearance
- * cannot be generated, and a button's states do not depend on its value, so those stay.
+ * Draws a form field's widget. /NeedAppearances says that fields were edited without redrawing
+ * them, so text is generated again. A signature or a button's mark stays, on a new frame.
  */
-export function isStoredAppearanceStale({ dictionary, form }: Annotation): boolean {
-  const fieldType = getFieldType(dictionary);
-  const showsText = fieldType === 'Tx' || fieldType === 'Ch';
-  return showsText && getEntry(form, 'NeedAppearances') === PDFBool.True;
-}
-
-/** Generates the appearance of a form field's widget. */
 export function drawField(widget: Annotation): PDFOperator[] {
-  const characteristics = getDictionary(widget.dictionary, 'MK');
-  const border = readBorder(widget.dictionary, getColor(characteristics, 'BC') ? 1 : 0);
-  return drawRotatedInBox(widget.rect, getNumber(characteristics, 'R') ?? 0, box => [
+  const needsAppearances = getEntry(widget.form, 'NeedAppearances') === PDFBool.True;
+  const fieldType = getFieldType(widget.dictionary);
+  const isStale = needsAppearances && (fieldType === 'Tx' || fieldType === 'Ch');
+  const storedAppearance = isStale ? undefined : drawStoredAppearance(widget);
+  if (storedAppearance && !needsAppearances) return storedAppearance;
+
+  const rotation = getNumber(getDictionary(widget.dictionary, 'MK'), 'R') ?? 0;
+  const border = readBorder(widget.dictionary, 0);
+  const generatedAppearance = drawRotatedInBox(widget.rect, rotation, box => [
     ...drawFrame(widget, box, border),
-    ...drawContent(widget, insetBox(box, border.lineWidth)),
+    ...(storedAppearance ? [] : drawContent(widget, insetBox(box, border.lineWidth))),
   ]);
+  return [...generatedAppearance, ...(storedAppearance ?? [])];
 }
 
 function drawFrame(widget: Annotation, box: Box, border: Border): PDFOperator[] {

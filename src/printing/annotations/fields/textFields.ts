@@ -1,7 +1,8 @@
 import { AcroTextFlags, grayscale, type PDFOperator } from '@cantoo/pdf-lib';
 import type { Annotation } from '../annotation';
-import type { Box } from '../dictionaryValues';
+import { findOwner, type Box } from '../dictionaryValues';
 import { paintPath, traceBox } from '../paths';
+import { getRichText } from '../text/richText';
 import {
   drawAlignedLine,
   drawComb,
@@ -21,7 +22,7 @@ const SELECTED_ROW_COLORS = { background: grayscale(0), text: grayscale(1) };
 
 export function drawTextField(widget: Annotation, box: Box): PDFOperator[] {
   const { dictionary } = widget;
-  const [value] = listFieldValues(dictionary);
+  const value = listFieldValues(dictionary).at(0) ?? getRichText(findOwner(dictionary, 'RV'), 'RV');
   if (!value) return [];
   const isPassword = hasFieldFlag(dictionary, AcroTextFlags.Password);
   const text = styleText(widget, isPassword ? value.replace(/./gu, '*') : value);

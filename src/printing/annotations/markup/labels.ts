@@ -3,6 +3,7 @@ import type { Annotation } from '../annotation';
 import { drawBorder, readBorder } from '../border';
 import { getColor, getEntry, getName, getNumber, getText, listPoints } from '../dictionaryValues';
 import { drawRotatedInBox, insetBox, paintPath, traceBox } from '../paths';
+import { getRichText } from '../text/richText';
 import { drawMultiline, drawSingleLine, styleText } from '../text/textLayout';
 import { drawOpenPath } from './lines';
 import { getInnerBox } from './shapes';
@@ -17,7 +18,10 @@ const STAMP_PADDING_RATIO = 0.15;
 
 export function drawFreeText(annotation: Annotation): PDFOperator[] {
   const { dictionary } = annotation;
-  const text = styleText(annotation, getText(dictionary, 'Contents') ?? '');
+  const text = styleText(
+    annotation,
+    getText(dictionary, 'Contents') || getRichText(dictionary, 'RC'),
+  );
   const fontSize = text.fontSize ?? DEFAULT_FREE_TEXT_FONT_SIZE;
   const border = readBorder(dictionary);
   const calloutPoints = listPoints(getEntry(dictionary, 'CL'));

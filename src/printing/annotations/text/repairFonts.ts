@@ -28,7 +28,7 @@ export function repairFonts(
     const formFont = findFormFont(annotation, name);
     const baseName = getName(getDictionary(fonts, name) ?? formFont, 'BaseFont') ?? name;
     const font =
-      formFont && isWorkingFont(formFont) ? formFont : getStandardFont(doc, baseName).font.ref;
+      formFont && isWorkingFont(formFont) ? formFont : getStandardFont(doc, baseName).reference;
     repairedFonts.set(PDFName.of(name), font);
   }
   const repairedResources = resources.clone();

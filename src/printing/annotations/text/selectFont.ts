@@ -1,4 +1,5 @@
 import {
+  PDFHexString,
   beginText,
   endText,
   moveText,
@@ -6,21 +7,13 @@ import {
   setFontAndSize,
   showText,
   type PDFDict,
-  type PDFFont,
   type PDFObject,
 } from '@cantoo/pdf-lib';
 import type { Annotation } from '../annotation';
 import { findOwner, getDictionary, getName, getNumber, getNumbers } from '../dictionaryValues';
 import type { PageOverlay } from '../pageOverlay';
-import { getStandardFont } from './standardFonts';
+import { getStandardFont, type Glyph } from './standardFonts';
 import type { TextFont } from './textFont';
-
-interface SimpleFont {
-  resource: PDFObject;
-  /** A standard font with the same encoding as `resource`. */
-  encoder: PDFFont;
-  getWidth: (character: string) => number;
-}
 
 const GLYPH_UNITS_PER_EM = 1000;
 
@@ -46,44 +39,52 @@ export function selectFont(
   const { overlay } = annotation;
   const formFont = fontName === undefined ? undefined : findFormFont(annotation, fontName);
   const baseName = getName(formFont, 'BaseFont') ?? fontName ?? '';
-  const { font, codePoints } = getStandardFont(overlay.page.doc, baseName);
-  const characters = Array.from(new Set(text.replace(/\n/g, '')));
-  if (!characters.every(character => codePoints.has(character.codePointAt(0) ?? 0))) {
-    return overlay.systemFont;
-  }
+  const { reference, glyphs } = getStandardFont(overlay.page.doc, baseName);
+  const characters = Array.from(new Set(text.replace(/\n/g, ' ')));
+  if (!characters.every(character => glyphs.has(character))) return overlay.systemFont;
 
-  const getGlyphWidth = readGlyphWidths(formFont);
-  const getFormWidth = (character: string): number =>
-    getGlyphWidth(font.encodeText(character).asBytes()[0]);
-  if (formFont && characters.every(character => getFormWidth(character) > 0)) {
-    return createPdfFont(overlay, { resource: formFont, encoder: font, getWidth: getFormWidth });
-  }
-  const getWidth = (character: string): number => font.widthOfTextAtSize(character, 1);
-  return createPdfFont(overlay, { resource: font.ref, encoder: font, getWidth });
+  const formGlyphs = formFont && readFormGlyphs(formFont, glyphs, characters);
+  if (formFont && formGlyphs) return createPdfFont(overlay, formFont, formGlyphs);
+  return createPdfFont(overlay, reference, glyphs);
 }
 
-/** Every width is 0 unless `font` is WinAnsi-encoded and complete: a subset can lack any glyph. */
-function readGlyphWidths(font: PDFDict | undefined): (code: number) => number {
+/** Returns undefined unless `font` is WinAnsi-encoded and certain to have all of `characters`. */
+function readFormGlyphs(
+  font: PDFDict,
+  standardGlyphs: Map<string, Glyph>,
+  characters: string[],
+): Map<string, Glyph> | undefined {
+  // A subset can list the width of a glyph that it lacks.
   const isSubset = /^[A-Z]{6}\+/.test(getName(font, 'BaseFont') ?? '');
-  const isUsable = !isSubset && getName(font, 'Encoding') === 'WinAnsiEncoding';
-  const widths = isUsable ? getNumbers(font, 'Widths') : [];
+  if (isSubset || getName(font, 'Encoding') !== 'WinAnsiEncoding') return undefined;
+
+  const widths = getNumbers(font, 'Widths');
   const firstCode = getNumber(font, 'FirstChar') ?? 0;
-  return code => (widths[code - firstCode] ?? 0) / GLYPH_UNITS_PER_EM;
+  const glyphs = new Map<string, Glyph>();
+  for (const character of characters) {
+    const code = standardGlyphs.get(character)?.code ?? 0;
+    const width = widths[code - firstCode];
+    if (!width) return undefined;
+    glyphs.set(character, { code, width: width / GLYPH_UNITS_PER_EM });
+  }
+  return glyphs;
 }
 
 function createPdfFont(
   overlay: PageOverlay,
-  { resource, encoder, getWidth }: SimpleFont,
+  font: PDFObject,
+  glyphs: Map<string, Glyph>,
 ): TextFont {
+  const listGlyphs = (text: string): Glyph[] =>
+    Array.from(text).flatMap(character => glyphs.get(character) ?? []);
   return {
-    // pdf-lib measures a whole string with kerning, which the Tj operator does not apply.
-    measureText: text => Array.from(text).reduce((sum, character) => sum + getWidth(character), 0),
+    measureText: text => listGlyphs(text).reduce((sum, { width }) => sum + width, 0),
     drawLine: ({ text, origin, fontSize, color }) => [
       beginText(),
       setFillingColor(color),
-      setFontAndSize(overlay.addResource('Font', resource), fontSize),
+      setFontAndSize(overlay.addResource('Font', font), fontSize),
       moveText(origin.x, origin.y),
-      showText(encoder.encodeText(text)),
+      showText(PDFHexString.fromBytes(Uint8Array.from(listGlyphs(text), ({ code }) => code))),
       endText(),
     ],
   };

@@ -1,8 +1,15 @@
-import { StandardFonts, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+import { StandardFonts, type PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
+
+export interface Glyph {
+  code: number;
+  /** In ems. */
+  width: number;
+}
 
 export interface StandardFont {
-  font: PDFFont;
-  codePoints: Set<number>;
+  reference: PDFRef;
+  /** By character. */
+  glyphs: Map<string, Glyph>;
 }
 
 /** Regular, bold, italic and bold italic. The patterns include Acrobat's abbreviations. */
@@ -52,5 +59,14 @@ export function getStandardFont(document: PDFDocument, fontName: string): Standa
 
 function embedStandardFont(document: PDFDocument, name: StandardFonts): StandardFont {
   const font = document.embedStandardFont(name);
-  return { font, codePoints: new Set(font.getCharacterSet()) };
+  const glyphs = new Map<string, Glyph>();
+  for (const codePoint of font.getCharacterSet()) {
+    const character = String.fromCodePoint(codePoint);
+    const [code] = font.encodeText(character).asBytes();
+    const glyph = { code, width: font.widthOfTextAtSize(character, 1) };
+    glyphs.set(character, glyph);
+    // A form stores a dingbat as the character with its code: a tick is "4".
+    if (name === StandardFonts.ZapfDingbats) glyphs.set(String.fromCharCode(code), glyph);
+  }
+  return { reference: font.ref, glyphs };
 }

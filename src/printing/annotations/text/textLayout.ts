@@ -45,7 +45,7 @@ export function styleText(
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/\t/g, ' ')
-    .replace(/[^\P{Cc}\n]|\ufeff/gu, '');
+    .replace(/(?!\n)\p{Cc}|\ufeff/gu, '');
   return { ...style, text, font: selectFont(annotation, fontName, text) };
 }
 
