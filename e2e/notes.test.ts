@@ -36,6 +36,17 @@ describe('notes', () => {
     expect(await app.getField('Note text').inputValue()).toBe('Back at six');
   });
 
+  it('shows the first sheet of the longest note without drawing every page', async () => {
+    const app = await startNote('word '.repeat(20_000));
+    await app.tap('Print');
+    await app
+      .getControl(/^Sheet 1 of 3\d/)
+      .locator('img')
+      .waitFor({ state: 'attached' });
+
+    expect(await app.page.locator('#root img').count()).toBeLessThan(10);
+  });
+
   it('reprints a note from History after the note is deleted', async () => {
     const app = await startNote(`Register\n${'Name\n'.repeat(50)}`);
     await app.tap('Print');

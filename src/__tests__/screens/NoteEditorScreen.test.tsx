@@ -146,8 +146,8 @@ describe('editing', () => {
   });
 
   it('adds an imported file after the existing text', async () => {
-    await openNote();
     services.documentPicker.queueFiles([await writeIncomingFile('more.txt', 'Tickets')]);
+    await openNote();
     await pressControl('Import .txt');
 
     await waitFor(

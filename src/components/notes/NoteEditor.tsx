@@ -49,6 +49,8 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
   const isKeyboardVisible = useIsKeyboardVisible();
   // The actions move to the header when the text needs their height.
   const hasBottomBar = !isShort && !isKeyboardVisible;
+  // At a large font scale the bar fits one button.
+  const hasImportButton = hasBottomBar && !hasLargeText;
 
   const startPrint = (): void => runAction(NOTE_ACTION_ERROR_MESSAGE, () => printNote(note));
 
@@ -78,6 +80,9 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
         left={<BackButton />}
         right={
           <>
+            {!hasImportButton && (
+              <IconButton icon={FileInput} label="Import .txt" onPress={startImport} />
+            )}
             {!hasBottomBar && (
               <IconButton icon={Printer} label="Print" isDisabled={isEmpty} onPress={startPrint} />
             )}
@@ -90,8 +95,7 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
       {hasBottomBar && (
         <BottomBar className="border-t border-border bg-card">
           <View className="flex-row gap-3">
-            {/* At a large font scale only Print fits, and the menu has the import. */}
-            {!hasLargeText && (
+            {hasImportButton && (
               <Button
                 label="Import .txt"
                 icon={FileInput}
