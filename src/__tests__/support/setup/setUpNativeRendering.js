@@ -18,12 +18,17 @@ injectData(compiledStyles);
 
 const reportedClassNames = new Set(['']);
 
+/** A vendor-prefixed copy of a property is dropped without effect: `gap-x-3` still sets its gap. */
+function hasBrowserOnlyStyle(className) {
+  return warnings.get(className)?.some(({ property }) => !/^-(webkit|moz)-/.test(property));
+}
+
 /** Returns the rendered classes that are misspelled or that work only in a browser. */
 function findUnsupportedClassNames() {
   return [...global.__css_interop.styles.keys()].filter(
     className =>
       !reportedClassNames.has(className) &&
-      (warnings.has(className) || !compiledStyles.rules?.[className]),
+      (hasBrowserOnlyStyle(className) || !compiledStyles.rules?.[className]),
   );
 }
 
