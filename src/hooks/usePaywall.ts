@@ -7,7 +7,7 @@ import { useStores } from './useStores';
 
 const STORE_TIMEOUT_MS = 15_000;
 
-export interface PaywallProblem {
+interface PaywallProblem {
   message: string;
   retry?: () => void;
 }
@@ -15,7 +15,10 @@ export interface PaywallProblem {
 interface Paywall {
   plans: Plan[] | undefined;
   pendingRequest: 'plans' | 'purchase' | 'restore' | undefined;
-  problem: PaywallProblem | undefined;
+  /** Why there are no plans to show. */
+  plansProblem: Required<PaywallProblem> | undefined;
+  /** Why the last purchase or restore did not give Premium. */
+  requestProblem: PaywallProblem | undefined;
   purchasePlan: (planId: PlanId) => void;
   restorePurchases: () => void;
 }
@@ -52,17 +55,13 @@ export function usePaywall(): Paywall {
       .finally(() => setPendingRequest(undefined));
   }
 
-  const retryPlans = (): void => {
-    setRequestProblem(undefined);
-    plans.retry();
-  };
-
   return {
     plans: plans.value,
     pendingRequest: plans.isLoading ? 'plans' : pendingRequest,
-    problem: plans.error
-      ? { message: requestProblem?.message ?? describeStoreError(plans.error), retry: retryPlans }
-      : requestProblem,
+    plansProblem: plans.error
+      ? { message: describeStoreError(plans.error), retry: plans.retry }
+      : undefined,
+    requestProblem,
     purchasePlan: planId =>
       sendRequest('purchase', async () => {
         const result = await entitlementActions.purchasePlan(planId);

@@ -19,3 +19,5 @@ export const PAPERS: Record<PaperName, Paper> = {
   '4x6': { name: '4x6', widthPt: 288, heightPt: 432, isPhotoPaper: true },
   '5x7': { name: '5x7', widthPt: 360, heightPt: 504, isPhotoPaper: true },
 };
+
+export const OFFICE_PAPERS: PaperName[] = ['A4', 'Letter'];

@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { BackButton } from '@/components/common/BackButton';
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { StateMessage } from '@/components/common/StateMessage';
 import { TextButton } from '@/components/common/TextButton';
 import { useShowToast } from '@/components/overlay/ToastProvider';
 import { PaywallPitch } from '@/components/paywall/PaywallPitch';
@@ -23,7 +26,8 @@ import type { PlanId } from '@/services/BillingService';
 const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
-  const { plans, pendingRequest, problem, purchasePlan, restorePurchases } = usePaywall();
+  const { plans, pendingRequest, plansProblem, requestProblem, purchasePlan, restorePurchases } =
+    usePaywall();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   const allowance = useAllowance();
   const { isShort } = useWindowLayout();
@@ -55,6 +59,17 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         </View>
         <View role="radiogroup" aria-label="Plans" className={`gap-3 ${isShort ? 'flex-1' : ''}`}>
           {pendingRequest === 'plans' && <LoadingView label="Loading prices…" />}
+          {plansProblem && (
+            <Card className="p-5">
+              <StateMessage
+                icon={CloudOff}
+                title={plansProblem.message}
+                message="Prices could not be loaded. Your free prints still work."
+              >
+                <Button label="Try again" variant="secondary" onPress={plansProblem.retry} />
+              </StateMessage>
+            </Card>
+          )}
           {orderedPlans.map(plan => (
             <PlanOption
               key={plan.id}
@@ -67,13 +82,17 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         </View>
       </ScrollView>
       <BottomBar>
-        {problem && (
+        {requestProblem && (
           <Notice
             tone="error"
-            message={problem.message}
+            message={requestProblem.message}
             action={
-              problem.retry && (
-                <TextButton label="Try again" isDisabled={isWaiting} onPress={problem.retry} />
+              requestProblem.retry && (
+                <TextButton
+                  label="Try again"
+                  isDisabled={isWaiting}
+                  onPress={requestProblem.retry}
+                />
               )
             }
           />

@@ -68,3 +68,9 @@ export function createJobRecord(overrides: Partial<PrintJob> = {}): PrintJob {
     ...overrides,
   };
 }
+
+export async function launchWithJobs(jobs: PrintJob[]): Promise<HeadlessApp> {
+  const app = await launchApp();
+  for (const job of jobs) await app.stores.history.getState().addJob(job);
+  return app;
+}

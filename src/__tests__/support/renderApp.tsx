@@ -42,3 +42,14 @@ export async function changeAppState(state: AppStateStatus): Promise<void> {
   );
   await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
 }
+
+/** Fakes the timers that the app sets. React's own scheduling stays real, so it cannot stall. */
+export function installFakeTimers(): void {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+}
+
+export async function advanceTimers(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

@@ -13,6 +13,7 @@ const VARIANT_CLASSES = {
 
 const TONE_CLASSES = {
   foreground: 'text-foreground',
+  background: 'text-background',
   muted: 'text-muted',
   accent: 'text-accent',
   cyan: 'text-cyan',

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { OFFICE_PAPERS } from '@/printing/paper';
 import type { PrintOptions } from '@/printing/printOptions';
 import { PAPER_NAMES } from '@/services/PrintDialog';
 import { AppText } from '../common/AppText';
@@ -11,6 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { getSidesLabel, PAPER_LABELS, SCALE_LABELS } from './optionLabels';
 import { SegmentedRow, toSegments } from './SegmentedRow';
 
+const OTHER_PAPERS = PAPER_NAMES.filter(paper => !OFFICE_PAPERS.includes(paper));
 const SIDES_SEGMENTS = [false, true].map(value => ({ value, label: getSidesLabel(value) }));
 
 interface MoreOptionsProps {
@@ -54,13 +56,13 @@ export function MoreOptions({ options, onChange, canScale }: MoreOptionsProps): 
             value={options.duplex}
             onChange={duplex => onChange({ duplex })}
           />
-          <AppText className="pb-1 pt-3 font-medium">All paper sizes</AppText>
+          <AppText className="pb-1 pt-3 font-medium">Other paper</AppText>
           <View
             role="radiogroup"
-            aria-label="All paper sizes"
+            aria-label="Other paper"
             className="flex-row flex-wrap gap-x-2 pb-1"
           >
-            {PAPER_NAMES.map(paper => (
+            {OTHER_PAPERS.map(paper => (
               <Chip
                 key={paper}
                 label={PAPER_LABELS[paper]}

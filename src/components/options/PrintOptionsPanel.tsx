@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OFFICE_PAPERS } from '@/printing/paper';
 import type { PrintOptions } from '@/printing/printOptions';
-import type { PaperName } from '@/services/PrintDialog';
 import { CopiesStepper } from './CopiesStepper';
 import { MoreOptions } from './MoreOptions';
 import { COLOR_LABELS, ORIENTATION_LABELS, PAPER_LABELS, TEXT_SIZE_LABELS } from './optionLabels';
@@ -27,7 +27,7 @@ export function PrintOptionsPanel({
   canScale,
 }: PrintOptionsPanelProps): ReactElement {
   // A size chosen under More options joins the two usual ones.
-  const visiblePapers = [...new Set<PaperName>(['A4', 'Letter', options.paper])];
+  const visiblePapers = [...new Set([...OFFICE_PAPERS, options.paper])];
   return (
     <View>
       <OptionRow label="Copies">

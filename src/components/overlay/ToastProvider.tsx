@@ -11,6 +11,9 @@ import { FadeInView } from './FadeInView';
 
 const TOAST_DURATION_MS = 3500;
 
+/** Keeps the toast above a tab bar or a screen's main button. */
+const BOTTOM_BAR_CLEARANCE = 100;
+
 interface Toast {
   message: string;
   isSuccess?: boolean;
@@ -32,16 +35,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <FadeInView pointerEvents="none" style={[styles.position, { top: insets.top + 4 }]}>
+        <FadeInView
+          pointerEvents="none"
+          style={[styles.position, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}
+        >
           <View
-            className="max-w-md flex-row items-center gap-2.5 rounded-3xl border border-border bg-card px-4 py-3"
+            className="max-w-md flex-row items-center gap-2.5 rounded-3xl bg-foreground px-4 py-3"
             style={SHADOWS.floating}
           >
-            <Icon
-              icon={toast.isSuccess ? CircleCheck : Info}
-              tone={toast.isSuccess ? 'success' : 'accent'}
-            />
-            <AppText className="shrink font-medium">{toast.message}</AppText>
+            <Icon icon={toast.isSuccess ? CircleCheck : Info} tone="background" />
+            <AppText tone="background" className="shrink font-semibold">
+              {toast.message}
+            </AppText>
           </View>
         </FadeInView>
       )}

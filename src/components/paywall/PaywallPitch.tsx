@@ -15,7 +15,7 @@ export function PaywallPitch({ allowance }: { allowance: Allowance }): ReactElem
       <AppText role="heading" variant="display" className="text-center">
         Print without limits
       </AppText>
-      <AppText tone="muted" className="text-center">
+      <AppText tone="muted" className="max-w-xs text-center">
         {allowance.remainingCount === 0
           ? `You’ve used today’s ${freePrints}. Go Premium to keep printing, or come back tomorrow.`
           : `You get ${freePrints} a day. Go Premium to print as often as you like.`}

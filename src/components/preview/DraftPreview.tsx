@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useSheetLayout, useSourcePages } from '@/hooks/useDraft';
 import { useSharePdf } from '@/hooks/useSharePdf';
@@ -13,6 +13,7 @@ import { BackButton } from '../common/BackButton';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { PrintOptionsPanel } from '../options/PrintOptionsPanel';
+import { OptionsScrollView } from './OptionsScrollView';
 import { PagesButton } from './PagesButton';
 import { PrintBar } from './PrintBar';
 import { SheetsPane } from './SheetsPane';
@@ -59,7 +60,7 @@ export function DraftPreview({ draft }: { draft: PrintJob }): ReactElement {
           />
         </View>
         <View className={`shrink bg-card ${isWide ? 'w-[376px] max-w-[60%]' : ''}`}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pt-2">
+          <OptionsScrollView>
             {isWide && (
               <View className="min-h-11 flex-row items-center justify-between gap-3">
                 <AppText role="heading" variant="headline" className="shrink">
@@ -76,7 +77,7 @@ export function DraftPreview({ draft }: { draft: PrintJob }): ReactElement {
               hasText={draft.assets.some(asset => asset.mime === 'text/plain')}
               canScale={draft.assets.some(asset => asset.mime !== 'text/plain')}
             />
-          </ScrollView>
+          </OptionsScrollView>
           <PrintBar draft={draft} layout={layout} />
         </View>
       </View>

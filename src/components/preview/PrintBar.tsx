@@ -42,7 +42,7 @@ export function PrintBar({ draft, layout }: PrintBarProps): ReactElement {
       />
       <AppText variant="footnote" tone="muted" className="text-center">
         {describeAllowance(allowance)}
-        {copies > 1 && `\nAll ${copies} copies are in the file, so keep 1 in the print dialog`}
+        {copies > 1 && '\nCopies are already in the file. Leave the dialog at 1.'}
       </AppText>
     </BottomBar>
   );
