@@ -92,6 +92,13 @@ describe('resources', () => {
     expectColorAt(await renderImportedPage(services, formatPdf(objects)), 0.5, 0.5, GREEN);
   });
 
+  test('a value too long to parse in one step is copied unchanged', async () => {
+    const widths = `[${Array.from({ length: 5000 }, (_, index) => `${index} [-0.5 (a\\)) /B]`).join(' ')}]`;
+    const objects = createPageObjects({ pageEntries: '/Resources<</Font<</F<</W 5 0 R>>>>>>' });
+    const asset = await importPdfAsset(services, formatPdf({ ...objects, 5: widths }));
+    expect(toBinaryString(await readStoredFile(services, asset.uri)).includes(widths)).toBe(true);
+  });
+
   test('objects that draw nothing are left out', async () => {
     const file = formatPdf({
       ...createPageObjects({

@@ -49,7 +49,8 @@ export class Decryptor {
     if (object instanceof PDFArray) {
       object.asArray().forEach((item, index) => object.set(index, this.decryptStrings(item, ref)));
     }
-    if (object instanceof PDFDict) {
+    // A digital signature's long /Contents string is not encrypted, and nothing in it is drawn.
+    if (object instanceof PDFDict && !object.has(PDFName.of('ByteRange'))) {
       for (const [key, value] of object.entries()) object.set(key, this.decryptStrings(value, ref));
     }
     return object;

@@ -1,11 +1,8 @@
 import {
   PDFArray,
-  PDFCatalog,
   PDFDict,
   PDFName,
   PDFNull,
-  PDFPageLeaf,
-  PDFPageTree,
   PDFRawStream,
   PDFRef,
   PDFStream,
@@ -28,9 +25,11 @@ import type { StreamDecoder } from './StreamDecoder';
 /** `loadGraph` reads the data of a stream up to this size. */
 const MAX_LOADED_STREAM_BYTE_COUNT = 64 * 1024;
 
+const DOCUMENT_NODE_TYPES: unknown[] = ['Page', 'Pages', 'Catalog'].map(type => PDFName.of(type));
+
 /** True for the nodes that link to the whole document. A graph of objects ends at them. */
 export function isDocumentNode(object: PDFObject): boolean {
-  return [PDFPageLeaf, PDFPageTree, PDFCatalog].some(nodeClass => object instanceof nodeClass);
+  return object instanceof PDFDict && DOCUMENT_NODE_TYPES.includes(object.get(PDFName.Type));
 }
 
 /** Loads a PDF's objects on demand into a pdf-lib context, where synchronous lookups find them. */
@@ -123,7 +122,8 @@ export class PdfSource {
     const location = this.crossReferences.locations.get(objectNumber);
     if (location?.kind === 'objectStream') {
       await yieldToUi(this.reader.task);
-      return (await this.loadObjectStream(location.streamNumber)).parseObject(objectNumber);
+      const objectStream = await this.loadObjectStream(location.streamNumber);
+      return objectStream.parseObject(objectNumber, this.reader.task);
     }
     if (location?.kind !== 'file') return undefined;
     const { ref, object } = await parseIndirectObject(this.reader, this.context, location.offset);

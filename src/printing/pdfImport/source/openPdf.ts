@@ -60,7 +60,7 @@ async function locateCompressedObjects(source: PdfSource): Promise<void> {
   for (const { streamNumber, offset } of repair.objectStreams) {
     const objectStream = await ignoreFormatError(source.loadObjectStream(streamNumber));
     if (!objectStream) repair.hasLostData = true;
-    for (const objectNumber of objectStream?.offsets.keys() ?? []) {
+    for (const objectNumber of objectStream?.ranges.keys() ?? []) {
       const location = locations.get(objectNumber);
       const hasNewerVersion = location?.kind === 'file' && location.offset > offset;
       if (!hasNewerVersion) locations.set(objectNumber, { kind: 'objectStream', streamNumber });

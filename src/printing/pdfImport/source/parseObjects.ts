@@ -1,9 +1,8 @@
-import { PDFDict, PDFObjectParser, PDFRef, type PDFContext, type PDFObject } from '@cantoo/pdf-lib';
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { PDFDict, PDFRef, type PDFContext, type PDFObject } from '@cantoo/pdf-lib';
 import type { BlockReader } from './BlockReader';
 import { FileStream } from './FileStream';
-import { PdfFormatError, withFormatErrors } from './PdfFormatError';
-import { repairSyntax } from './repairSyntax';
+import { MAX_VALUE_BYTE_COUNT, parseValue } from './parseValue';
+import { PdfFormatError, ignoreFormatError } from './PdfFormatError';
 
 export interface IndirectObject {
   ref: PDFRef;
@@ -11,11 +10,6 @@ export interface IndirectObject {
   /** The offset of the keyword that follows the value, or of the data of a stream. */
   end: number;
 }
-
-/** The longest dictionary or array that is parsed. Stream data does not count. */
-export const MAX_VALUE_BYTE_COUNT = 4 * 1024 * 1024;
-
-const MAX_REPAIR_BYTE_COUNT = 64 * 1024;
 
 /** Most values fit the first window. */
 const WINDOW_BYTE_COUNTS = [1024, 16 * 1024, 256 * 1024, MAX_VALUE_BYTE_COUNT];
@@ -28,17 +22,6 @@ const VALUE_END = /endobj|[\s>]stream(?: *\r\n| *\n|\r)?|\s\d{1,10}\s+\d{1,5}\s+
 
 const OBJECT_HEADER = /^[\s\0]*(\d{1,10})\s+(\d{1,5})\s*obj/;
 const MAX_HEADER_BYTE_COUNT = 64;
-
-export function parseValue(bytes: Uint8Array, context: PDFContext): PDFObject {
-  try {
-    return PDFObjectParser.forBytes(bytes, context).parseObject();
-  } catch {
-    return withFormatErrors('parse an object', () => {
-      const repairedText = repairSyntax(latin1toString(bytes.subarray(0, MAX_REPAIR_BYTE_COUNT)));
-      return PDFObjectParser.forBytes(latin1fromString(repairedText), context).parseObject();
-    });
-  }
-}
 
 /** Resolves undefined if no `N G obj` header is at `offset`. */
 export async function readObjectHeader(
@@ -93,15 +76,12 @@ async function readValue(
       const { 0: keyword, index } = match;
       // The window can cut off the line end that belongs to `stream`.
       if (!isLastWindow && index + keyword.length + 2 >= text.length) break;
-      try {
-        const valueText = text.slice(0, keyword.startsWith('>') ? index + 1 : index);
-        const value = parseValue(latin1fromString(valueText), context);
-        return { value, keyword, keywordStart: start + index };
-      } catch (error) {
-        if (++attemptCount === MAX_PARSE_ATTEMPT_COUNT) throw error;
-      }
+      if (++attemptCount > MAX_PARSE_ATTEMPT_COUNT) break;
+      const valueText = text.slice(0, keyword.startsWith('>') ? index + 1 : index);
+      const value = await ignoreFormatError(parseValue(valueText, context, reader.task));
+      if (value) return { value, keyword, keywordStart: start + index };
     }
-    if (isLastWindow) break;
+    if (isLastWindow || attemptCount > MAX_PARSE_ATTEMPT_COUNT) break;
   }
   throw new PdfFormatError(`The value at offset ${start} does not end.`);
 }
