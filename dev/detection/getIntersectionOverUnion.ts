@@ -1,5 +1,5 @@
 import type { Point } from '@/core/geometry';
-import { getCrossProduct, getPolygonArea, getVertex } from '@/core/polygon';
+import { getCrossProduct, getPolygonArea, getVertex, interpolatePoint } from '@/core/polygon';
 
 /** Returns the area that two convex clockwise polygons share, divided by the area they cover. */
 export function getIntersectionOverUnion(first: Point[], second: Point[]): number {
@@ -19,10 +19,6 @@ function clipPolygon(polygon: Point[], start: Point, end: Point): Point[] {
     const nextDistance = getCrossProduct(start, end, next);
     const keptPoints = distance >= 0 ? [point] : [];
     if (distance * nextDistance >= 0) return keptPoints;
-    const fraction = distance / (distance - nextDistance);
-    return [
-      ...keptPoints,
-      { x: point.x + fraction * (next.x - point.x), y: point.y + fraction * (next.y - point.y) },
-    ];
+    return [...keptPoints, interpolatePoint(point, next, distance / (distance - nextDistance))];
   });
 }

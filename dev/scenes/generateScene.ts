@@ -118,11 +118,7 @@ function drawFacingPage(random: SeededRandom, project: Projection): string {
 }
 
 /** Rasterises `markup` with a camera's blur, noise and compression. */
-export async function photographSvg(
-  random: SeededRandom,
-  size: Size,
-  markup: string,
-): Promise<Buffer> {
+async function photographSvg(random: SeededRandom, size: Size, markup: string): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}">${markup}</svg>`;
   const pixels = await sharp(Buffer.from(svg))
     .removeAlpha()

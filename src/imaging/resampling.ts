@@ -19,6 +19,10 @@ export function getImageBounds(image: SkImage): Rect {
   return { x: 0, y: 0, width: image.width(), height: image.height() };
 }
 
+export function getImageSize(image: SkImage): PixelSize {
+  return { widthPx: image.width(), heightPx: image.height() };
+}
+
 /** Shrinks `size` to `maxLongEdgePx`, in whole pixels. A smaller size is not enlarged. */
 export function limitLongEdge({ width, height }: Size, maxLongEdgePx: number): PixelSize {
   const scale = Math.min(1, maxLongEdgePx / Math.max(width, height));

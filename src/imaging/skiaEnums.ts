@@ -17,6 +17,7 @@ import type {
 export const ALPHA_TYPE_UNPREMUL: AlphaType.Unpremul = 3;
 export const BLEND_MODE_COLOR_DODGE: BlendMode.ColorDodge = 18;
 export const BLEND_MODE_DARKEN: BlendMode.Darken = 16;
+export const BLEND_MODE_LIGHTEN: BlendMode.Lighten = 17;
 export const COLOR_TYPE_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 export const FILTER_MODE_NEAREST: FilterMode.Nearest = 0;

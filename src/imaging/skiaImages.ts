@@ -1,6 +1,6 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 import { deleteOnFailure } from '@/core/fileCleanup';
-import type { StoragePath } from '@/services/FileStorage';
+import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
 import type { Services } from '@/services/Services';
 import type { SkiaApi } from '@/services/SkiaApi';
@@ -31,14 +31,20 @@ export async function withImage<Result>(
   }
 }
 
+/** Returns a transparent CPU surface. The caller disposes it. */
+export function createSurface(skia: SkiaApi, { widthPx, heightPx }: PixelSize): SkSurface {
+  const surface = skia.Surface.Make(widthPx, heightPx);
+  if (!surface) throw new Error(`Skia cannot allocate a ${widthPx} x ${heightPx} surface.`);
+  return surface;
+}
+
 /** Runs `draw` on a white CPU surface. The caller disposes the result. */
 export function drawOnWhite(
   skia: SkiaApi,
-  { widthPx, heightPx }: PixelSize,
+  size: PixelSize,
   draw: (canvas: SkCanvas) => void,
 ): SkImage {
-  const surface = skia.Surface.Make(widthPx, heightPx);
-  if (!surface) throw new Error(`Skia cannot allocate a ${widthPx} x ${heightPx} surface.`);
+  const surface = createSurface(skia, size);
   try {
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color('white'));
@@ -57,12 +63,21 @@ export async function drawToJpeg(
 ): Promise<PixelSize> {
   const image = drawOnWhite(skia, size, draw);
   try {
-    const base64 = image.encodeToBase64(IMAGE_FORMAT_JPEG, quality);
-    await deleteOnFailure(fileStorage, destination, () =>
-      fileStorage.writeBase64(destination, base64),
-    );
+    await writeJpeg(fileStorage, image, { destination, quality });
     return size;
   } finally {
     image.dispose();
   }
+}
+
+/** Writes an opaque `image` as an RGB JPEG. A failure leaves no file. */
+export function writeJpeg(
+  fileStorage: FileStorage,
+  image: SkImage,
+  { destination, quality }: Pick<JpegRequest, 'destination' | 'quality'>,
+): Promise<void> {
+  const base64 = image.encodeToBase64(IMAGE_FORMAT_JPEG, quality);
+  return deleteOnFailure(fileStorage, destination, () =>
+    fileStorage.writeBase64(destination, base64),
+  );
 }
