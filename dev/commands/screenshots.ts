@@ -10,7 +10,7 @@ import type { Scenario } from '../screenshots/Scenario';
 import { VIEWPORTS, type Viewport } from '../shared/viewports';
 
 const USAGE =
-  'Usage: npm run screenshots -- DIRECTORY [--only SUBSTRING] [--size WxH] [--theme light|dark] [--scale N]';
+  'Usage: npm run screenshots -- DIRECTORY [--only SUBSTRING] [--size WxH] [--theme light|dark] [--scale N] [--font-scale N]';
 const SCENARIO_DIRECTORY = join(__dirname, '../screenshots/scenarios');
 const THEMES = ['light', 'dark'] as const;
 
@@ -20,7 +20,7 @@ function parseViewport(size: string): Viewport {
   return { width: Number(match[1]), height: Number(match[2]) };
 }
 
-function parseOptions(): CaptureOptions & { deviceScaleFactor: number } {
+function parseOptions(): CaptureOptions & { deviceScaleFactor: number; fontScale: number } {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -28,11 +28,13 @@ function parseOptions(): CaptureOptions & { deviceScaleFactor: number } {
       size: { type: 'string', multiple: true },
       theme: { type: 'string' },
       scale: { type: 'string', default: '1' },
+      'font-scale': { type: 'string', default: '1' },
     },
   });
   const themes = THEMES.filter(theme => theme === (values.theme ?? theme));
   const deviceScaleFactor = Number(values.scale);
-  if (positionals.length !== 1 || themes.length === 0 || !(deviceScaleFactor > 0))
+  const fontScale = Number(values['font-scale']);
+  if (positionals.length !== 1 || themes.length === 0 || !(deviceScaleFactor > 0 && fontScale > 0))
     throw new Error(USAGE);
   return {
     outputDirectory: positionals[0],
@@ -40,6 +42,7 @@ function parseOptions(): CaptureOptions & { deviceScaleFactor: number } {
     viewports: values.size?.map(parseViewport) ?? Object.values(VIEWPORTS),
     themes,
     deviceScaleFactor,
+    fontScale,
   };
 }
 
@@ -65,13 +68,13 @@ function reportFailure(error: unknown): void {
 }
 
 async function captureScreenshots(): Promise<void> {
-  const { deviceScaleFactor, ...options } = parseOptions();
+  const { deviceScaleFactor, fontScale, ...options } = parseOptions();
   const scenarios = await loadScenarios(options.nameFilter);
   const previewUrl = await servePreview();
   const browser = await launchChromium();
   try {
     for (const scenario of scenarios) {
-      const app = await AppDriver.open(browser, previewUrl, { deviceScaleFactor });
+      const app = await AppDriver.open(browser, previewUrl, { deviceScaleFactor, fontScale });
       await captureScenario(app, scenario, options).catch(reportFailure);
       await app.close().catch(reportFailure);
     }

@@ -7,6 +7,7 @@ export interface AppOptions {
   viewport?: Viewport;
   colorScheme?: 'light' | 'dark';
   deviceScaleFactor?: number;
+  fontScale?: number;
   locale?: string;
 }
 
@@ -40,11 +41,11 @@ export class AppDriver {
   static async open(
     browser: Browser,
     previewUrl: string,
-    options: AppOptions = {},
+    { fontScale, ...options }: AppOptions = {},
   ): Promise<AppDriver> {
     const page = await browser.newPage({ viewport: VIEWPORTS.phone, locale: 'en-GB', ...options });
     const app = new AppDriver(page);
-    await page.goto(new URL('app.html', previewUrl).href);
+    await page.goto(new URL(`app.html?fontScale=${fontScale ?? ''}`, previewUrl).href);
     await app.waitForLaunch();
     return app;
   }
