@@ -30,7 +30,13 @@ const editing: Scenario = {
     await app.tap('Document');
     await waitForEditedPage(app);
   },
+  'scan-edit-render-error': async app => {
+    await app.device.updateSettings({ storageSpace: 'full' });
+    await app.tap('Enhanced');
+    await app.waitForText('Your device is out of storage');
+  },
   'scan-camera-second-page': async app => {
+    await app.device.updateSettings({ storageSpace: 'available' });
     await app.tap('Add page');
     await app.tap('Torch');
   },
@@ -42,6 +48,11 @@ const editing: Scenario = {
   'scan-edit-delete': async app => {
     await app.tap('Cancel');
     await app.tap('Delete page');
+  },
+  'scan-edit-apply-to-all': async app => {
+    await app.tap('Cancel');
+    await app.tap('Grayscale');
+    await waitForEditedPage(app);
   },
 };
 
@@ -115,6 +126,24 @@ const idCard: Scenario = {
   },
 };
 
+const photosOnly: Scenario = {
+  'scan-photos-progress': async app => {
+    await reopenScanner(
+      app,
+      { cameraPermission: 'denied', imagingDelayMs: 60_000 },
+      'Camera access is off',
+    );
+    await app.tap('Choose photos');
+    await app.system.pickSamples('Night.jpg', 'Lease on desk.jpg');
+    await app.waitForText('Adding photos');
+  },
+  'scan-camera-denied-with-pages': async app => {
+    await app.device.updateSettings({ imagingDelayMs: 0 });
+    await app.tap('Add page');
+    await app.waitForText('Camera access is off');
+  },
+};
+
 const failures: Scenario = {
   'scan-camera-asking': app =>
     reopenScanner(app, { cameraPermission: 'ask' }, 'Allow camera access'),
@@ -134,4 +163,4 @@ const failures: Scenario = {
   },
 };
 
-export const scenarios: Scenario[] = [editing, dragging, batch, idCard, failures];
+export const scenarios: Scenario[] = [editing, dragging, batch, idCard, photosOnly, failures];

@@ -4,14 +4,14 @@ import { findNearestHandle, getHandlePoint, moveHandle } from '@/scanning/quadHa
 interface Worklet {
   name: string;
   __workletHash?: number;
-  __closure?: Record<string, unknown>;
+  __closure?: unknown[];
 }
 
 /** Lists what `worklet` reaches that would be uncallable or missing on the UI thread. */
 function listUnavailableNames(worklet: Worklet): string[] {
   if (!worklet.__workletHash) return [worklet.name];
-  return Object.entries(worklet.__closure ?? {}).flatMap(([name, value]) => {
-    if (value === undefined) return [name];
+  return (worklet.__closure ?? []).flatMap(value => {
+    if (value === undefined) return [`a declaration after ${worklet.name}`];
     return typeof value === 'function' ? listUnavailableNames(value) : [];
   });
 }

@@ -62,7 +62,7 @@ describe('the list', () => {
     await pressControl('Delete');
     await pressControl('Delete scan');
 
-    await waitFor(() => expect(screen.queryByText('Lease')).toBeNull(), WAIT_OPTIONS);
+    await waitFor(() => expect(screen.queryByText('Lease')).not.toBeOnTheScreen(), WAIT_OPTIONS);
   });
 
   it('opens Print Preview', async () => {

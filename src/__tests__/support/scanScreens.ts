@@ -30,12 +30,12 @@ export async function takePhoto(
   services: NodeServices,
   subject: 'page' | 'noPage' = 'noPage',
 ): Promise<void> {
+  await findControl('Torch');
   const photo =
     subject === 'page'
       ? await createSampleFile('Lease on desk.jpg')
       : await createPhoto({ color: [200, 40, 40] });
   services.camera.queuePhotos([photo]);
-  await findControl('Torch');
   await pressControl('Take photo');
 }
 
@@ -48,7 +48,10 @@ export async function waitForEditor(): Promise<void> {
 }
 
 export async function waitForDetection(): Promise<void> {
-  await waitFor(() => expect(screen.queryByText('Finding the edges…')).toBeNull(), WAIT_OPTIONS);
+  await waitFor(
+    () => expect(screen.queryByText('Finding the edges…')).not.toBeOnTheScreen(),
+    WAIT_OPTIONS,
+  );
 }
 
 export async function capturePage(
@@ -92,6 +95,7 @@ export async function dragQuad(start: Point, end: Point): Promise<void> {
 /** Reads the scans as the next launch would find them. */
 export async function loadSavedScans(services: NodeServices): Promise<ScanDoc[]> {
   const { scans } = createAppStores(services);
-  await scans.getState().loadScans();
+  // The screens can finish rendering images meanwhile.
+  await act(() => scans.getState().loadScans());
   return scans.getState().scans;
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeScope } from '@/theme/ThemeScope';
+import { DarkOverlayScope } from '../overlay/OverlayProvider';
 import { Screen } from './Screen';
 
 /** A `Screen` that is dark in both themes. */
@@ -10,7 +11,9 @@ export function DarkScreen({ children }: { children: ReactNode }): ReactElement 
   return (
     <ThemeScope scheme="dark">
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Screen>{children}</Screen>
+      <DarkOverlayScope>
+        <Screen>{children}</Screen>
+      </DarkOverlayScope>
     </ThemeScope>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { createId } from '@/core/ids';
-import { ThemeScope, useTheme } from '@/theme/ThemeScope';
+import { ThemeScope } from '@/theme/ThemeScope';
 
 /** Shows the rendered element above every screen, and resolves the value that closes it. */
 export type OpenOverlay = <Result>(
@@ -51,18 +51,23 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-/** The overlay takes the caller's colour scheme, so it is dark above a `DarkScreen`. */
 export function useOpenOverlay(): OpenOverlay {
   const openOverlay = use(OverlayContext);
-  const { scheme } = useTheme();
   if (!openOverlay) throw new Error('useOpenOverlay was called outside OverlayProvider.');
-  return useCallback<OpenOverlay>(
+  return openOverlay;
+}
+
+/** The overlays that its children open are dark in both themes. */
+export function DarkOverlayScope({ children }: { children: ReactNode }): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const openDarkOverlay = useCallback<OpenOverlay>(
     renderOverlay =>
       openOverlay(close => (
         <View className="absolute inset-0">
-          <ThemeScope scheme={scheme}>{renderOverlay(close)}</ThemeScope>
+          <ThemeScope scheme="dark">{renderOverlay(close)}</ThemeScope>
         </View>
       )),
-    [openOverlay, scheme],
+    [openOverlay],
   );
+  return <OverlayContext value={openDarkOverlay}>{children}</OverlayContext>;
 }

@@ -11,6 +11,8 @@ import { Notice } from '../common/Notice';
 
 /** The share of the view that the card frame spans. Most cameras cannot focus any closer. */
 const CARD_FRAME_SHARE = 0.8;
+/** Larger advice would cover the page. */
+const MAX_ADVICE_SCALE = 1.4;
 
 function getAdvice({ kind, pageIndex, remainingPageCount, isBatch }: ScanSession): string {
   if (remainingPageCount <= 0) return createPageLimitError(kind).message;
@@ -41,7 +43,12 @@ export function CaptureGuide({ session, capture }: CaptureGuideProps): ReactElem
         </View>
       ) : (
         <View className="self-center rounded-2xl bg-black/70 px-3.5 py-1.5">
-          <AppText variant="footnote" tone="white" className="text-center font-semibold">
+          <AppText
+            variant="footnote"
+            tone="white"
+            maxFontSizeMultiplier={MAX_ADVICE_SCALE}
+            className="text-center font-semibold"
+          >
             {capture.isCapturing ? 'Saving…' : getAdvice(session)}
           </AppText>
         </View>

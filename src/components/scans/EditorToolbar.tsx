@@ -4,18 +4,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scan from 'lucide-react-native/icons/scan';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import type { EditorTools } from '@/hooks/scans/useEditorTools';
 import { ToolButton } from './ToolButton';
+import { ToolRow } from './ToolRow';
 
 export function EditorToolbar({ tools }: { tools: EditorTools }): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="grow px-1"
-    >
+    <ToolRow>
       <ToolButton icon={Crop} label="Crop" isOn={tools.isCropping} onPress={tools.toggleCrop} />
       <ToolButton
         icon={Scan}
@@ -26,6 +21,6 @@ export function EditorToolbar({ tools }: { tools: EditorTools }): ReactElement {
       <ToolButton icon={RotateCw} label="Rotate" onPress={tools.rotatePage} />
       <ToolButton icon={Camera} label="Retake" onPress={tools.retakePage} />
       <ToolButton icon={Trash} label="Delete page" onPress={tools.deletePage} />
-    </ScrollView>
+    </ToolRow>
   );
 }

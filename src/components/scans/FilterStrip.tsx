@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Rotation, Size } from '@/core/geometry';
 import { useEditedImage } from '@/hooks/scans/useEditedImage';
 import type { PageEditor } from '@/hooks/scans/usePageEditor';
@@ -10,6 +10,7 @@ import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { RotatedImage } from './RotatedImage';
+import { ToolRow } from './ToolRow';
 
 const FILTER_LABELS: Record<ScanFilter, string> = {
   original: 'Original',
@@ -37,14 +38,7 @@ export function FilterStrip({
   const source = isDetecting ? undefined : page.previewUri;
   const cropped = useEditedImage(source, { ...edit, filter: 'original' }, THUMBNAIL_LONG_EDGE_PX);
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Filter"
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="grow px-1"
-    >
+    <ToolRow role="radiogroup" aria-label="Filter">
       {SCAN_FILTERS.map(filter => (
         <FilterChoice
           key={filter}
@@ -55,7 +49,7 @@ export function FilterStrip({
           onSelect={onSelect}
         />
       ))}
-    </ScrollView>
+    </ToolRow>
   );
 }
 

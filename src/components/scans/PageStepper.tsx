@@ -29,7 +29,7 @@ export function PageStepper({
           onPress={() => onChange(pageIndex - 1)}
         />
       )}
-      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2">
         {children}
       </View>
       {pageCount > 1 && (

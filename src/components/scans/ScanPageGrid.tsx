@@ -30,7 +30,7 @@ export function ScanPageGrid({ scan }: { scan: ScanDoc }): ReactElement {
 
   const header = (
     <View className="gap-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText tone="muted">{describeScan(clock, scan)}</AppText>
         {canReorder && (
           <PillButton
