@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { createFilePath } from '@/core/paths';
 import { getRectCorners, scaleCorners } from '@/core/polygon';
-import { importImageFile } from '@/printing/imageImport/normalizeImage';
 import { detectPage } from '@/scanning/detection/detectPage';
+import { importScanPage } from '@/scanning/pageImages';
 import { getIntersectionOverUnion } from '../detection/getIntersectionOverUnion';
 import { readManifest, type ManifestEntry } from '../detection/manifest';
 import { createIncomingFile } from '../node/createIncomingFile';
@@ -10,7 +11,6 @@ import { createNodeServices, type NodeServices } from '../node/createNodeService
 import { resolveArgumentPath } from '../node/resolveArgumentPath';
 
 const USAGE = 'Usage: npm run --silent detect -- DIRECTORY';
-const PHOTO_PATH = 'cache/photo.jpg';
 const GOOD_IOU = 0.9;
 
 interface PhotoResult {
@@ -29,8 +29,10 @@ async function detectPhoto(
   entry: ManifestEntry,
 ): Promise<PhotoResult> {
   const photoFile = join(directory, entry.file);
-  await importImageFile(services, createIncomingFile(photoFile), PHOTO_PATH);
-  const quad = await detectPage(services, PHOTO_PATH);
+  const page = await importScanPage(services, createIncomingFile(photoFile), () =>
+    createFilePath('assets', 'jpg'),
+  );
+  const quad = await detectPage(services, page.previewUri);
   // The import can rescale the photo, so the size comes from the original file.
   const { autoOrient: size } = await sharp(photoFile).metadata();
   const corners = quad ? scaleCorners(quad, size) : getRectCorners({ x: 0, y: 0, ...size });
@@ -66,8 +68,6 @@ async function detectDirectory(directory: string): Promise<void> {
       console.error(`${entry.file}: ${String(error)}`);
       const iou = entry.corners ? 0 : undefined;
       results.push({ file: entry.file, corners: null, status: 'unreadable', iou });
-    } finally {
-      await services.fileStorage.deleteFile(PHOTO_PATH);
     }
   }
   printTable(results);

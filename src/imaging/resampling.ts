@@ -54,17 +54,15 @@ export function resampleImage(
   return drawOnWhite(skia, size, canvas => drawResampled(canvas, image, source, size));
 }
 
-/** Copies `image` into JavaScript at `size`, which must be small. */
-export function readResampledPixels(skia: SkiaApi, image: SkImage, size: PixelSize): RgbaImage {
-  const { widthPx: width, heightPx: height } = size;
-  const smallImage = resampleImage(skia, image, size);
-  const data = smallImage.readPixels(0, 0, {
+/** Copies `image`, which must be small, into JavaScript. */
+export function readPixels(image: SkImage): RgbaImage {
+  const { widthPx: width, heightPx: height } = getImageSize(image);
+  const data = image.readPixels(0, 0, {
     width,
     height,
     colorType: COLOR_TYPE_RGBA_8888,
     alphaType: ALPHA_TYPE_UNPREMUL,
   });
-  smallImage.dispose();
   if (!(data instanceof Uint8Array))
     throw new Error(`Skia cannot read ${width} x ${height} pixels.`);
   return { width, height, data };

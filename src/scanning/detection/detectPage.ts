@@ -1,12 +1,7 @@
 import { isConvexClockwise } from '@/core/polygon';
-import { createDetachedTask } from '@/core/task';
+import { createDetachedTask, yieldToUi } from '@/core/task';
 import { withDisposalScope } from '@/imaging/disposalScope';
-import {
-  getImageBounds,
-  limitLongEdge,
-  readResampledPixels,
-  resampleImage,
-} from '@/imaging/resampling';
+import { getImageBounds, limitLongEdge, readPixels, resampleImage } from '@/imaging/resampling';
 import { withImage, type ImagingServices } from '@/imaging/skiaImages';
 import type { StoragePath } from '@/services/FileStorage';
 import type { Quad } from '../pageEdit';
@@ -31,20 +26,19 @@ export async function detectPage(
   return isConvexClockwise(detection.corners) ? detection.corners : undefined;
 }
 
+/** Shrinks the photo in Skia, so that only the two small copies enter JavaScript. */
 export function loadDetectionImages(
   services: ImagingServices,
   imagePath: StoragePath,
 ): Promise<DetectionImages> {
   const { skia } = services;
   return withImage(services, imagePath, photo =>
-    withDisposalScope(track => {
+    withDisposalScope(async track => {
       const bounds = getImageBounds(photo);
-      const detailSize = limitLongEdge(bounds, DETAIL_LONG_EDGE_PX);
-      const detail = track(resampleImage(skia, photo, detailSize));
-      return {
-        search: readResampledPixels(skia, detail, limitLongEdge(bounds, SEARCH_LONG_EDGE_PX)),
-        detail: readResampledPixels(skia, detail, detailSize),
-      };
+      const detail = track(resampleImage(skia, photo, limitLongEdge(bounds, DETAIL_LONG_EDGE_PX)));
+      await yieldToUi(createDetachedTask());
+      const search = track(resampleImage(skia, detail, limitLongEdge(bounds, SEARCH_LONG_EDGE_PX)));
+      return { search: readPixels(search), detail: readPixels(detail) };
     }),
   );
 }

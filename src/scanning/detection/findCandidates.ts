@@ -4,6 +4,7 @@ import { findCrossings, type Crossing, type CrossingTable } from './crossings';
 import type { LineTrace } from './traceLine';
 
 const MIN_SIDE_SAMPLE_COUNT = 7;
+/** The mean of support and contrast, 0 to 1, below which a side is not considered. */
 const MIN_EVIDENCE = 0.2;
 const ONSET_WEIGHT = 0.5;
 /** The rank that a fully supported side gains for each sample of its length. */

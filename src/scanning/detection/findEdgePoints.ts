@@ -8,6 +8,7 @@ const MIN_MAGNITUDE = 3;
 /** The magnitude and the step at which an edge counts half. */
 const HALF_MAGNITUDE = 3;
 const HALF_STEP = 10;
+/** The share of its strength that an edge keeps if both sides have the same colour. */
 const THIN_LINE_WEIGHT = 0.15;
 const NEAR_FLANK_PX = 2;
 const FAR_FLANK_PX = 4;

@@ -5,7 +5,7 @@ import { fitLine, getAngleSine, getLineOffset, type Line } from './line';
 
 const MAX_SEGMENT_COUNT = 250;
 const MIN_LINE_WEIGHT = 3;
-/** A segment joins a line if its ends are this close to it. */
+/** A segment joins a line if its centre is this close to it. */
 const MAX_OFFSET_PX = 2;
 /** The tolerance grows by this much for each pixel of distance, because paper is seldom flat. */
 const OFFSET_SLOPE = 0.015;

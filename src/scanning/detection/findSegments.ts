@@ -1,3 +1,4 @@
+import type { Point } from '@/core/geometry';
 import type { EdgeMap, EdgePoint } from './findEdgePoints';
 
 /** Shorter runs are texture. */
@@ -5,6 +6,8 @@ const MIN_POINT_COUNT = 8;
 /** A point joins a segment if its normal is within this angle of the segment's mean normal. */
 const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 8);
 const MAX_GAP_PX = 3;
+/** Where the next point can be, across the edge, nearest first. */
+const SIDEWAYS_OFFSETS_PX = [0, -1, 1];
 
 /** Groups the edge points into unbroken runs of one direction. */
 export function findSegments(edges: EdgeMap): EdgePoint[][] {
@@ -29,25 +32,32 @@ function growSegment(edges: EdgeMap, seed: EdgePoint, isUsed: Uint8Array): EdgeP
       const point = edges.points[index];
       isUsed[index] = 1;
       segment.push(point);
-      const sign = point.normalX * normal.x + point.normalY * normal.y > 0 ? 1 : -1;
-      const sumX = normal.x + (sign * point.normalX) / segment.length;
-      const sumY = normal.y + (sign * point.normalY) / segment.length;
-      const length = Math.sqrt(sumX * sumX + sumY * sumY);
-      normal.x = sumX / length;
-      normal.y = sumY / length;
+      updateMeanNormal(normal, point, segment.length);
       index = findNextPoint(edges, point, normal, direction, isUsed);
     }
   }
   return segment;
 }
 
-const SIDEWAYS_OFFSETS = [0, -1, 1];
+/** Moves the unit vector `normal` towards that of the newest of `pointCount` points. */
+function updateMeanNormal(
+  normal: Point,
+  { normalX, normalY }: EdgePoint,
+  pointCount: number,
+): void {
+  const sign = normalX * normal.x + normalY * normal.y > 0 ? 1 : -1;
+  const x = normal.x + (sign * normalX) / pointCount;
+  const y = normal.y + (sign * normalY) / pointCount;
+  const length = Math.sqrt(x * x + y * y);
+  normal.x = x / length;
+  normal.y = y / length;
+}
 
 /** Returns the index of the nearest unused point ahead of `point` that is aligned, or -1. */
 function findNextPoint(
   { width, points, pointIndexes }: EdgeMap,
   point: EdgePoint,
-  normal: { x: number; y: number },
+  normal: Point,
   direction: number,
   isUsed: Uint8Array,
 ): number {
@@ -58,9 +68,9 @@ function findNextPoint(
     const x = (point.x - distance * step * normal.y) | 0;
     const y = (point.y + distance * step * normal.x) | 0;
     if (x < 0 || x >= width) break;
-    for (let side = 0; side < 3; side++) {
-      const index = pointIndexes[y * width + x + SIDEWAYS_OFFSETS[side] * stride];
-      if (!(index >= 0) || isUsed[index]) continue;
+    for (let side = 0; side < SIDEWAYS_OFFSETS_PX.length; side++) {
+      const index = pointIndexes[y * width + x + SIDEWAYS_OFFSETS_PX[side] * stride] ?? -1;
+      if (index < 0 || isUsed[index]) continue;
       const alignment = points[index].normalX * normal.x + points[index].normalY * normal.y;
       if (alignment > MIN_ALIGNMENT_COSINE || alignment < -MIN_ALIGNMENT_COSINE) return index;
     }

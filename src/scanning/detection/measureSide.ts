@@ -1,6 +1,6 @@
 import type { Side } from './findCandidates';
 import { getHueDistance, saturateValue, type Color } from './pixels';
-import { getRangeMean, type Flank } from './traceLine';
+import { getRangeMean, type Flank, type RunningSums } from './traceLine';
 
 const CORNER_SAMPLE_COUNT = 4;
 const OVERSHOOT_SAMPLE_COUNT = 7;
@@ -36,7 +36,7 @@ export function measureSide({ trace, startIndex, endIndex }: Side): SideMeasures
     getRangeMean(blue, startIndex, endIndex),
   ];
   /** Takes the samples from `near` to `far` inwards of both corners. Negative is outwards. */
-  const getCornerMean = (sums: Float32Array, near: number, far: number): number =>
+  const getCornerMean = (sums: RunningSums, near: number, far: number): number =>
     (getRangeMean(sums, startIndex + direction * near, startIndex + direction * far) +
       getRangeMean(sums, endIndex - direction * near, endIndex - direction * far)) /
     2;

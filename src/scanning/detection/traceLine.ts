@@ -11,6 +11,7 @@ const INK_OFFSET_PX = 6;
 /** An edge supports the line if it is this close to it, nearest first, and runs along it. */
 const EDGE_OFFSETS_PX = [0, -1, 1, -2, 2];
 const MIN_ALIGNMENT_COSINE = Math.cos(Math.PI / 9);
+/** The colour difference, in gray levels, that counts half. */
 const HALF_CONTRAST = 12;
 
 /** The search image and what the earlier steps found in it. */
@@ -23,6 +24,7 @@ export interface ImageAnalysis {
 /** Element i is the sum of the first i samples, so the mean of any range costs two reads. */
 export type RunningSums = Float32Array;
 
+/** The strip on one side of a line. */
 export interface Flank {
   red: RunningSums;
   green: RunningSums;

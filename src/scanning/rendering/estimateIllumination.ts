@@ -3,10 +3,9 @@ import {
   getImageBounds,
   getImageSize,
   limitLongEdge,
-  readResampledPixels,
+  readPixels,
   resampleImage,
 } from '@/imaging/resampling';
-import type { SkiaApi } from '@/services/SkiaApi';
 import { fillEnclosedAreas, removeStrokes } from './morphology';
 import {
   createShaderPaint,
@@ -84,15 +83,15 @@ export async function estimateIllumination(
   const effect = skia.RuntimeEffect.Make(ILLUMINATION_SHADER);
   if (!effect) throw new Error('Skia cannot compile ILLUMINATION_SHADER.');
   const shader = track(effect).makeShaderWithChildren(
-    [...estimatePaperColor(skia, coarseBackground), Number(keepsColor), maxBrightness],
+    [...estimatePaperColor(context, coarseBackground), Number(keepsColor), maxBrightness],
     [background, surroundings].map(image => createStretchedShader(context, image, size)),
   );
   return track(await paintInBands(skia, size, createShaderPaint(context, track(shader))));
 }
 
 /** Returns red, green and blue from 0 to 1. Paper is bright in all three. */
-function estimatePaperColor(skia: SkiaApi, background: SkImage): number[] {
-  const { data } = readResampledPixels(skia, background, PAPER_SAMPLE_SIZE);
+function estimatePaperColor({ skia, track }: RenderContext, background: SkImage): number[] {
+  const { data } = readPixels(track(resampleImage(skia, background, PAPER_SAMPLE_SIZE)));
   const colors = Array.from({ length: data.length / 4 }, (_, index) =>
     Array.from(data.subarray(4 * index, 4 * index + 3), value => value / 255),
   );

@@ -2,7 +2,7 @@ import { clampValue, type Size } from '@/core/geometry';
 import { mapCorners, type Quadrilateral } from '@/core/polygon';
 import { getRectToQuadHomography } from './homography';
 
-/** In image diagonals. It equals 28 mm on 35 mm film, between phones' 24 mm and 35 mm lenses. */
+/** In image diagonals. It equals 28 mm on 35 mm film; phones' main cameras have 24 to 32 mm. */
 const TYPICAL_FOCAL_LENGTH = 0.66;
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 3;

@@ -9,7 +9,7 @@ import type { SkiaApi } from '@/services/SkiaApi';
 /** Skia blocks the JavaScript thread while it draws, so a large image is drawn in bands. */
 const BAND_PIXEL_COUNT = 100_000;
 
-/** A function that takes this tracks every Skia object that it creates, its result included. */
+/** A function that takes a context tracks each Skia object that it creates, and its result. */
 export interface RenderContext {
   skia: SkiaApi;
   track: Track;
