@@ -9,7 +9,8 @@ import { AppText } from '../common/AppText';
 import { MeasuredView } from '../common/MeasuredView';
 import { Notice } from '../common/Notice';
 
-/** The share of the view that the card frame spans. Most cameras cannot focus any closer. */
+const PORTRAIT_PHOTO_SHAPE = { width: 3, height: 4 };
+/** The share of the photo's width that the card frame spans. Most cameras cannot focus any closer. */
 const CARD_FRAME_SHARE = 0.8;
 /** Larger advice would cover the page. */
 const MAX_ADVICE_SCALE = 1.4;
@@ -61,8 +62,8 @@ function CardFrame(): ReactElement {
   return (
     <View className="absolute inset-0">
       <MeasuredView>
-        {({ width, height }) => {
-          const side = Math.min(width, height) * CARD_FRAME_SHARE;
+        {bounds => {
+          const side = fitSize(PORTRAIT_PHOTO_SHAPE, bounds).width * CARD_FRAME_SHARE;
           const size = fitSize(ID_CARD_SIZE, { width: side, height: side });
           return <View className="m-auto rounded-xl border-2 border-white" style={size} />;
         }}

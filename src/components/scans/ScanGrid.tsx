@@ -8,6 +8,9 @@ import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { TileGrid } from '../common/TileGrid';
 import { ScanCard } from './ScanCard';
 
+/** A default title fits on one line. */
+const CARD_WIDTH = 180;
+
 export function ScanGrid({ scans }: { scans: ScanDoc[] }): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -17,6 +20,7 @@ export function ScanGrid({ scans }: { scans: ScanDoc[] }): ReactElement {
   return (
     <TileGrid
       items={scans}
+      preferredTileWidth={CARD_WIDTH}
       bottomPadding={insets.bottom + FLOATING_BUTTON_CLEARANCE}
       renderTile={(scan, _, width) => (
         <ScanCard
