@@ -35,6 +35,11 @@ function checkInfoPlist(): void {
   );
   assert.equal(info.LSSupportsOpeningDocumentsInPlace, false, 'A share must arrive as a copy.');
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, false, 'Records must be backed up.');
+  assert.match(
+    JSON.stringify(info.UIApplicationSceneManifest ?? {}),
+    /\.SceneDelegate"/,
+    'A build from Xcode 27 does not launch without a scene delegate.',
+  );
   const { UIColorName, UIImageName } = info.UILaunchScreen;
   for (const setName of [`${UIColorName}.colorset`, `${UIImageName}.imageset`]) {
     assert.ok(existsSync(`${CATALOG_DIRECTORY}/${setName}`), `${setName} is missing.`);
@@ -93,6 +98,7 @@ export function checkIosProject(): void {
   checkXcodeProject();
   assertFileIncludes('ios/Podfile', "setup_permissions(['Camera'])");
   assertFileIncludes('ios/Podfile', '$VCEnableLocation = false');
+  assertFileIncludes(`${APP_DIRECTORY}/AppDelegate.swift`, 'class SceneDelegate');
   assertFileIncludes(`${APP_DIRECTORY}/AppDelegate.swift`, `forBundleRoot: "${DEBUG_ENTRY}"`);
   assertFileIncludes(`${APP_DIRECTORY}/AppDelegate.swift`, 'RCTLinkingManager.application(');
 }
