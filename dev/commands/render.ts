@@ -2,12 +2,14 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
+import { withCachedFile, type ImportSource } from '@/core/cachedFile';
 import { toUserError, UserError } from '@/core/errors';
 import { createDetachedTask } from '@/core/task';
 import { createNoteAsset } from '@/notes/createNoteAsset';
 import { importText, UnknownEncodingError } from '@/notes/importText';
 import type { Asset } from '@/printing/asset';
 import { buildPrintFile } from '@/printing/buildPrintFile';
+import { hasTextFileName, startsWithSignature } from '@/printing/fileType';
 import { importFiles } from '@/printing/importFiles';
 import { loadSourcePages } from '@/printing/loadSourcePages';
 import { RENDER_FAILED_MESSAGE, toImportError } from '@/printing/messages';
@@ -68,17 +70,29 @@ function parseArguments(): RenderArguments {
   };
 }
 
-/** A .txt file takes the route of Import .txt, and any other file that of Documents. */
+/** As in share-in, a .txt file without a signature is a note, and any other file a document. */
 async function importInput(
   services: NodeServices,
   inputFile: string,
   { jobAssets, encoding }: { jobAssets: Asset[]; encoding: string | undefined },
 ): Promise<Asset[]> {
+  const { fileStorage } = services;
   const file = createIncomingFile(inputFile);
-  if (path.extname(inputFile).toLowerCase() === '.txt') {
-    const { text } = await importText(services, file, encoding);
+  if (!hasTextFileName(file.name)) return importDocument(services, file, jobAssets);
+  return withCachedFile(fileStorage, file, async cachedFile => {
+    if (await startsWithSignature(fileStorage, cachedFile.path)) {
+      return importDocument(services, cachedFile, jobAssets);
+    }
+    const { text } = await importText(services, cachedFile, encoding);
     return [await createNoteAsset(services, { title: '', body: text })];
-  }
+  });
+}
+
+async function importDocument(
+  services: NodeServices,
+  file: ImportSource,
+  jobAssets: Asset[],
+): Promise<Asset[]> {
   const request = { files: [file], origin: 'browser' as const, jobAssets };
   const { assets, failures } = await importFiles(services, request, createDetachedTask());
   if (failures[0]) throw failures[0].error;

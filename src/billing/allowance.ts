@@ -22,26 +22,36 @@ function usesPrint(job: CountedJob): boolean {
   return job.status === 'sent' || job.status === 'completed';
 }
 
+/** Returns the IDs of the jobs that use a print on `localDate`. `jobs` override the ledger. */
+function listCountedJobIds(
+  jobs: CountedJob[],
+  ledger: AllowanceLedger,
+  localDate: string,
+): string[] {
+  const jobIds = new Set(ledger[localDate]);
+  for (const job of jobs.filter(candidate => candidate.localDate === localDate)) {
+    if (usesPrint(job)) jobIds.add(job.id);
+    else jobIds.delete(job.id);
+  }
+  return [...jobIds];
+}
+
 export function countUsedPrints(
   history: CountedJob[],
   ledger: AllowanceLedger,
   localDate: string,
 ): number {
-  const jobIds = new Set(ledger[localDate]);
-  for (const job of history.filter(candidate => candidate.localDate === localDate)) {
-    if (usesPrint(job)) jobIds.add(job.id);
-    else jobIds.delete(job.id);
-  }
-  return jobIds.size;
+  return listCountedJobIds(history, ledger, localDate).length;
 }
 
-export function addJobsToLedger(ledger: AllowanceLedger, jobs: CountedJob[]): AllowanceLedger {
-  const nextLedger = { ...ledger };
-  for (const { id, localDate } of jobs.filter(usesPrint)) {
-    nextLedger[localDate] = [...new Set(nextLedger[localDate]).add(id)];
-  }
-  const latestDates = Object.keys(nextLedger).sort().slice(-LEDGER_DAY_COUNT);
-  return Object.fromEntries(latestDates.map(date => [date, nextLedger[date]]));
+/** Adds those of `jobs` that use a print, and removes those that have released theirs. */
+export function updateLedger(ledger: AllowanceLedger, jobs: CountedJob[]): AllowanceLedger {
+  const dates = new Set([...Object.keys(ledger), ...jobs.map(job => job.localDate)]);
+  const entries = [...dates]
+    .sort()
+    .map(date => [date, listCountedJobIds(jobs, ledger, date)] as const)
+    .filter(([, jobIds]) => jobIds.length > 0);
+  return Object.fromEntries(entries.slice(-LEDGER_DAY_COUNT));
 }
 
 export function canPrint(allowance: Allowance): boolean {

@@ -24,18 +24,6 @@ export async function readBytes(
   return bytes;
 }
 
-export async function appendBytes(
-  fileStorage: FileStorage,
-  path: StoragePath,
-  bytes: Uint8Array,
-  task: Task = createDetachedTask(),
-): Promise<void> {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
-    await fileStorage.appendBase64(path, toBase64(bytes.subarray(start, start + CHUNK_BYTE_COUNT)));
-    await yieldToUi(task);
-  }
-}
-
 /** Reads a UTF-8 file that the app wrote. */
 export async function readText(fileStorage: FileStorage, path: StoragePath): Promise<string> {
   return utf8toStringLoose(await readBytes(fileStorage, path));
@@ -46,6 +34,10 @@ export async function writeText(
   path: StoragePath,
   text: string,
 ): Promise<void> {
+  const bytes = utf8fromStringLoose(text);
   await fileStorage.writeBase64(path, '');
-  await appendBytes(fileStorage, path, utf8fromStringLoose(text));
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+    await fileStorage.appendBase64(path, toBase64(bytes.subarray(start, start + CHUNK_BYTE_COUNT)));
+    await yieldToUi(createDetachedTask());
+  }
 }

@@ -24,9 +24,9 @@ const TIME_SLICE_MS = 40;
 
 let lastYieldTimeMs = 0;
 
-/** Returns a task that nobody observes or cancels. */
-export function createDetachedTask(): Task {
-  return { signal: new AbortController().signal, reportProgress: () => undefined };
+/** Returns a task whose progress nobody observes. Only `signal` can cancel it. */
+export function createDetachedTask(signal: AbortSignal = new AbortController().signal): Task {
+  return { signal, reportProgress: () => undefined };
 }
 
 export function throwIfCancelled(task: Task): void {

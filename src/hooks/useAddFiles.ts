@@ -1,17 +1,19 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import { createJobTitle } from '@/printing/jobTitle';
+import type { Asset } from '@/printing/asset';
 import { UNREADABLE_FILE_MESSAGE } from '@/printing/messages';
 import type { PrintJob } from '@/printing/printJob';
+import { findDraft } from '@/store/draftsStore';
 import { useDialogs } from './useDialogs';
 import { usePickAssets, type PickerOrigin } from './usePickAssets';
 import { useStores } from './useStores';
 
 /** Asks for photos or documents, and appends them to the draft. */
 export function useAddFiles(draft: PrintJob): () => void {
-  const { updateDraft } = useStores().drafts.getState();
+  const { drafts } = useStores();
   const { chooseAction, runAction } = useDialogs();
   const pickAssets = usePickAssets();
+  const getJobAssets = (): Asset[] => findDraft(drafts.getState(), draft.id)?.assets ?? [];
 
   return () =>
     runAction(UNREADABLE_FILE_MESSAGE, async () => {
@@ -23,12 +25,6 @@ export function useAddFiles(draft: PrintJob): () => void {
         ],
       });
       if (!origin) return;
-      const assets = [...draft.assets, ...(await pickAssets(origin, draft.assets))];
-      // A scan or a note keeps its own title.
-      const hasGeneratedTitle = draft.title === createJobTitle(draft.assets);
-      updateDraft(draft.id, {
-        assets,
-        title: hasGeneratedTitle ? createJobTitle(assets) : draft.title,
-      });
+      await drafts.getState().addAssets(draft.id, await pickAssets(origin, getJobAssets));
     });
 }

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { createDetachedTask } from '@/core/task';
 import { layoutSheets } from '@/printing/layoutSheets';
 import { loadSourcePages } from '@/printing/loadSourcePages';
 import { selectPages } from '@/printing/pageChoices';
@@ -20,8 +21,7 @@ export function useSourcePages({ assets, options }: PrintJob): AsyncValue<Source
   const services = useServices();
   return useAsyncValue(
     useCallback(
-      signal =>
-        loadSourcePages(services, assets, options, { signal, reportProgress: () => undefined }),
+      signal => loadSourcePages(services, assets, options, createDetachedTask(signal)),
       [services, assets, options],
     ),
   );

@@ -1,3 +1,4 @@
+import type { ImportSource } from '@/core/cachedFile';
 import { createNote } from '@/notes/note';
 import {
   MAX_BODY_CHARACTER_COUNT,
@@ -5,7 +6,6 @@ import {
   truncateText,
   type LimitedText,
 } from '@/notes/noteText';
-import type { IncomingFile } from '@/services/FileStorage';
 import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from './useAppNavigation';
 import { useReadTextFile } from './useReadTextFile';
@@ -15,7 +15,7 @@ import { useStores } from './useStores';
 export interface NoteImporter {
   importNoteFromText: (text: string) => Promise<void>;
   /** Rejects with a `UserError` for an empty or binary file. */
-  importNoteFromFile: (file: IncomingFile) => Promise<void>;
+  importNoteFromFile: (file: ImportSource) => Promise<void>;
 }
 
 export function useImportNote(): NoteImporter {

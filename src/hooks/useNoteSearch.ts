@@ -22,9 +22,7 @@ export function useNoteSearch(query: string): NoteSearch {
 
   const searchNotes = useCallback(
     async (signal: AbortSignal) =>
-      isBlank
-        ? undefined
-        : notes.getState().searchNotes(query, { ...createDetachedTask(), signal }),
+      isBlank ? undefined : notes.getState().searchNotes(query, createDetachedTask(signal)),
     [notes, query, isBlank],
   );
   const { value: excerpts, error, isLoading, retry } = useAsyncValue(searchNotes);

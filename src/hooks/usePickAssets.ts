@@ -10,8 +10,11 @@ import { usePickPhotos } from './usePickPhotos';
 
 export type PickerOrigin = 'library' | 'browser';
 
-/** Opens a system picker and imports the choice, for a job that already holds `jobAssets`. */
-export function usePickAssets(): (origin: PickerOrigin, jobAssets: Asset[]) => Promise<Asset[]> {
+/** A picker can take long to fetch a cloud file, so `getJobAssets` is called again after it. */
+type PickAssets = (origin: PickerOrigin, getJobAssets: () => Asset[]) => Promise<Asset[]>;
+
+/** Opens a system picker and imports the choice. */
+export function usePickAssets(): PickAssets {
   const { documentPicker } = useServices();
   const pickPhotos = usePickPhotos();
   const importFiles = useImportFiles();
@@ -24,12 +27,13 @@ export function usePickAssets(): (origin: PickerOrigin, jobAssets: Asset[]) => P
     return pickPhotos(selectionLimit);
   }
 
-  return async (origin, jobAssets) => {
+  return async (origin, getJobAssets) => {
     // A second tap can arrive before the picker covers the screen.
     if (isPickerOpen.current) return [];
     isPickerOpen.current = true;
     try {
-      return await importFiles({ files: await pickFiles(origin, jobAssets), origin, jobAssets });
+      const files = await pickFiles(origin, getJobAssets());
+      return await importFiles({ files, origin, jobAssets: getJobAssets() });
     } finally {
       isPickerOpen.current = false;
     }

@@ -1,13 +1,13 @@
 import { EncodingSheet } from '@/components/notes/EncodingSheet';
 import { useOpenOverlay } from '@/components/overlay/OverlayProvider';
+import type { ImportSource } from '@/core/cachedFile';
 import { decodeText, importText, UnknownEncodingError } from '@/notes/importText';
 import type { LimitedText } from '@/notes/noteText';
-import type { IncomingFile } from '@/services/FileStorage';
 import { useServices } from '@/services/ServicesContext';
 import { useRunTask } from './useRunTask';
 
 /** Asks for the encoding of a file that is not Unicode. Resolves undefined if the user declines. */
-export function useReadTextFile(): (file: IncomingFile) => Promise<LimitedText | undefined> {
+export function useReadTextFile(): (file: ImportSource) => Promise<LimitedText | undefined> {
   const services = useServices();
   const openOverlay = useOpenOverlay();
   const runTask = useRunTask();

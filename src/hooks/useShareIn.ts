@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
+import { withCachedFile, type ImportSource } from '@/core/cachedFile';
 import { createSerialQueue } from '@/core/serialQueue';
+import { hasTextFileName, startsWithSignature } from '@/printing/fileType';
 import { createJobTitle } from '@/printing/jobTitle';
 import { UNREADABLE_FILE_MESSAGE } from '@/printing/messages';
 import { useServices } from '@/services/ServicesContext';
@@ -11,21 +13,26 @@ import { useOpenPreview } from './useOpenPreview';
 
 /** Opens each share above the current screen, so that an open note or scan stays as it is. */
 export function useShareIn(): void {
-  const { shareReceiver } = useServices();
+  const { fileStorage, shareReceiver } = useServices();
   const importFiles = useImportFiles();
   const { importNoteFromFile, importNoteFromText } = useImportNote();
   const openPreview = useOpenPreview();
   const { runAction } = useDialogs();
 
+  async function previewFiles(files: ImportSource[]): Promise<void> {
+    const assets = await importFiles({ files, origin: 'share', jobAssets: [] });
+    if (assets.length === 0) return;
+    openPreview({ title: createJobTitle(assets), sourceType: 'shared', assets });
+  }
+
   const openShare = useEffectEvent(async (share: IncomingShare): Promise<void> => {
     if (share.type === 'text') return importNoteFromText(share.text);
     const { files } = share;
-    // Text has no signature. The name only selects the text import, which checks the content.
-    if (files.length === 1 && /\.txt$/i.test(files[0].name)) return importNoteFromFile(files[0]);
-
-    const assets = await importFiles({ files, origin: 'share', jobAssets: [] });
-    if (assets.length > 0)
-      openPreview({ title: createJobTitle(assets), sourceType: 'shared', assets });
+    if (files.length !== 1 || !hasTextFileName(files[0].name)) return previewFiles(files);
+    await withCachedFile(fileStorage, files[0], async file => {
+      if (await startsWithSignature(fileStorage, file.path)) await previewFiles([file]);
+      else await importNoteFromFile(file);
+    });
   });
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { discardFiles } from '@/core/fileCleanup';
 import { exportPdf } from '@/printing/exportPdf';
 import type { PrintContent } from '@/printing/printJob';
 import { useServices } from '@/services/ServicesContext';
@@ -14,7 +15,7 @@ export function useSharePdf(): (content: PrintContent) => Promise<void> {
     try {
       await services.shareSheet.sharePdf(path, fileName);
     } finally {
-      await services.fileStorage.deleteFile(path);
+      await discardFiles(services.fileStorage, [path]);
     }
   };
 }

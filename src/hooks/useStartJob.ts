@@ -12,7 +12,7 @@ export function useStartJob(): (origin: PickerOrigin) => void {
 
   return origin =>
     runAction(UNREADABLE_FILE_MESSAGE, async () => {
-      const assets = await pickAssets(origin, []);
+      const assets = await pickAssets(origin, () => []);
       const sourceType = origin === 'library' ? 'photos' : 'document';
       if (assets.length > 0) openPreview({ title: createJobTitle(assets), sourceType, assets });
     });

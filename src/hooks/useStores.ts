@@ -3,7 +3,7 @@ import type { AppStores } from '@/store/createAppStores';
 
 export const StoresContext = createContext<AppStores | undefined>(undefined);
 
-/** Subscribe with zustand's `useStore(stores.jobs, selector)`; call actions through `getState()`. */
+/** Subscribe with zustand's `useStore(stores.history, selector)`; call actions through `getState()`. */
 export function useStores(): AppStores {
   const stores = use(StoresContext);
   if (!stores) throw new Error('useStores was called outside StoresContext.');

@@ -1,9 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { withCachedFile, type ImportSource } from '@/core/cachedFile';
 import { UserError } from '@/core/errors';
 import { readBytes } from '@/core/fileBytes';
-import { withTemporaryFile } from '@/core/fileCleanup';
 import type { Task } from '@/core/task';
-import type { IncomingFile } from '@/services/FileStorage';
 import type { Services } from '@/services/Services';
 import {
   MAX_BODY_CHARACTER_COUNT,
@@ -29,14 +28,13 @@ export class UnknownEncodingError extends UserError {
 /** `encoding` is the WHATWG label that the user picked. Throws as `decodeText` does. */
 export async function importText(
   { fileStorage }: Pick<Services, 'fileStorage'>,
-  file: IncomingFile,
+  file: ImportSource,
   encoding?: string,
   task?: Task,
 ): Promise<LimitedText> {
-  const bytes = await withTemporaryFile(fileStorage, 'txt', async path => {
-    await fileStorage.importFile(file, path);
-    return readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT, task });
-  });
+  const bytes = await withCachedFile(fileStorage, file, ({ path }) =>
+    readBytes(fileStorage, path, { maxByteCount: MAX_READ_BYTE_COUNT, task }),
+  );
   return decodeText(bytes, encoding);
 }
 

@@ -6,6 +6,7 @@ export type FileType = ImageType | 'pdf';
 
 /** PDF viewers accept a header that starts anywhere in the first 1,024 bytes. */
 const SIGNATURE_BYTE_COUNT = 1024 + '%PDF-'.length;
+const LONGEST_SIGNATURE_BYTE_COUNT = 12;
 
 /** Matched in order against the first bytes, read as Latin-1. */
 const SIGNATURES: [FileType, RegExp][] = [
@@ -22,8 +23,21 @@ const SIGNATURES: [FileType, RegExp][] = [
 export async function detectFileType(
   fileStorage: FileStorage,
   path: StoragePath,
+  maxByteCount = SIGNATURE_BYTE_COUNT,
 ): Promise<FileType | undefined> {
-  const bytes = await readBytes(fileStorage, path, { maxByteCount: SIGNATURE_BYTE_COUNT });
-  const text = String.fromCharCode(...bytes);
+  const text = String.fromCharCode(...(await readBytes(fileStorage, path, { maxByteCount })));
   return SIGNATURES.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** Text has no signature, so only its name suggests it. */
+export function hasTextFileName(name: string): boolean {
+  return /\.txt$/i.test(name);
+}
+
+/** True for a PDF or an image, whatever its name. Text that mentions `%PDF-` further on is false. */
+export async function startsWithSignature(
+  fileStorage: FileStorage,
+  path: StoragePath,
+): Promise<boolean> {
+  return (await detectFileType(fileStorage, path, LONGEST_SIGNATURE_BYTE_COUNT)) !== undefined;
 }

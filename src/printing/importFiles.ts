@@ -1,9 +1,9 @@
+import type { ImportSource } from '@/core/cachedFile';
 import type { UserError } from '@/core/errors';
 import { discardFiles } from '@/core/fileCleanup';
 import { createId } from '@/core/ids';
 import { createFilePath } from '@/core/paths';
 import { TaskCancelledError, throwIfCancelled, yieldToUi, type Task } from '@/core/task';
-import type { IncomingFile } from '@/services/FileStorage';
 import type { Services } from '@/services/Services';
 import { listAssetFiles, type Asset } from './asset';
 import { normalizeImage } from './imageImport/normalizeImage';
@@ -24,7 +24,7 @@ interface ImportContext {
 }
 
 export interface ImportRequest extends ImportContext {
-  files: IncomingFile[];
+  files: ImportSource[];
 }
 
 export interface ImportFailure {
@@ -79,7 +79,7 @@ function startFileTask(task: Task, index: number, fileCount: number): Task {
 
 function importFile(
   services: ImportServices,
-  file: IncomingFile,
+  file: ImportSource,
   { origin, jobAssets }: ImportContext,
   task: Task,
 ): Promise<Asset> {
@@ -113,8 +113,9 @@ export function countImportedImages(assets: Asset[]): number {
 async function discardImport(
   { fileStorage }: ImportServices,
   assets: Asset[],
-  remainingFiles: IncomingFile[],
+  remainingFiles: ImportSource[],
 ): Promise<void> {
   await discardFiles(fileStorage, assets.flatMap(listAssetFiles));
-  await Promise.allSettled(remainingFiles.map(file => fileStorage.discardFile(file)));
+  const incomingFiles = remainingFiles.filter(file => 'uri' in file);
+  await Promise.allSettled(incomingFiles.map(file => fileStorage.discardFile(file)));
 }

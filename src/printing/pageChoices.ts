@@ -19,7 +19,7 @@ export function resolvePageChoices(
     sourcePages.map(page => [getPageKey(page.asset.id, page.pageIndex), page]),
   );
   const resolvedPages: ResolvedPage[] = [];
-  for (const choice of pageChoices) {
+  for (const choice of extendNoteChoices(sourcePages, pageChoices)) {
     const key = getPageKey(choice.assetId, choice.pageIndex);
     const page = remainingPages.get(key);
     if (page) resolvedPages.push({ page, choice });
@@ -32,6 +32,21 @@ export function resolvePageChoices(
     });
   }
   return resolvedPages;
+}
+
+/** The pages that a note gains when it reflows follow its former last page and copy its choice. */
+function extendNoteChoices(sourcePages: SourcePage[], pageChoices: PageChoice[]): PageChoice[] {
+  const choices = [...pageChoices];
+  const findChoiceIndex = (assetId: string, pageIndex: number): number =>
+    choices.findIndex(choice => choice.assetId === assetId && choice.pageIndex === pageIndex);
+
+  for (const { asset, pageIndex } of sourcePages) {
+    if (asset.mime !== 'text/plain' || findChoiceIndex(asset.id, pageIndex) !== -1) continue;
+    const previousIndex = findChoiceIndex(asset.id, pageIndex - 1);
+    if (previousIndex === -1) continue;
+    choices.splice(previousIndex + 1, 0, { ...choices[previousIndex], pageIndex });
+  }
+  return choices;
 }
 
 /** Returns the included pages in print order. */

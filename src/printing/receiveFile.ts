@@ -1,5 +1,5 @@
-import { withTemporaryFile } from '@/core/fileCleanup';
-import type { FileStorage, IncomingFile, StoragePath } from '@/services/FileStorage';
+import { withCachedFile, type ImportSource } from '@/core/cachedFile';
+import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import { detectFileType, type FileType } from './fileType';
 import { MAX_FILE_BYTE_COUNT } from './limits';
 import {
@@ -16,15 +16,14 @@ export interface ReceivedFile {
 /** Copies `file` into the cache for the duration of `operation`, once its size and type pass. */
 export async function withReceivedFile<Result>(
   fileStorage: FileStorage,
-  file: IncomingFile,
+  file: ImportSource,
   operation: (receivedFile: ReceivedFile) => Promise<Result>,
 ): Promise<Result> {
-  if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) {
+  if ('uri' in file && (file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) {
     await fileStorage.discardFile(file);
     throw createFileTooLargeError();
   }
-  return withTemporaryFile(fileStorage, 'bin', async path => {
-    await fileStorage.importFile(file, path);
+  return withCachedFile(fileStorage, file, async ({ path }) => {
     // The reported size can be absent or wrong.
     const byteCount = await fileStorage.getByteCount(path);
     if (byteCount === 0) throw createUnreadableFileError();

@@ -1,13 +1,12 @@
 import { discardFiles, withTemporaryFile } from '@/core/fileCleanup';
 import { createSerialQueue, type SerialQueue } from '@/core/serialQueue';
-import { createDetachedTask, yieldToUi, type Task } from '@/core/task';
+import { createDetachedTask, yieldToUi } from '@/core/task';
 import { GRAYSCALE_MATRIX } from '@/imaging/colorMatrices';
 import { redrawImage } from '@/imaging/redrawImage';
 import { renderNotePage } from '@/notes/renderNotePage';
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
 import type { PixelSize } from '@/services/ImageResizer';
 import type { Services } from '@/services/Services';
-import type { Asset } from './asset';
 import { readImageHeader } from './imageImport/readImageHeader';
 import type { SourcePage } from './pages';
 import type { PrintOptions } from './printOptions';
@@ -50,7 +49,7 @@ export async function renderPageImage(
   const { fileStorage } = services;
   const settings = { longEdgePx: Math.max(1, Math.round(longEdgePx)), color, quality };
   const path = getCachePath(page, settings);
-  const task: Task = { ...createDetachedTask(), ...(signal && { signal }) };
+  const task = createDetachedTask(signal);
   return (
     (await findCachedImage(fileStorage, path)) ??
     getRenderQueue(fileStorage)(async () => {
@@ -63,14 +62,15 @@ export async function renderPageImage(
   );
 }
 
-/** Call when a preview closes or a scan is deleted. Waits for the renders already requested. */
-export function deletePageImages(
+/** Waits for the renders already requested. It never rejects: the next launch empties the cache. */
+export async function deletePageImages(
   fileStorage: FileStorage,
-  assets: Pick<Asset, 'uri'>[],
+  assetPaths: StoragePath[],
 ): Promise<void> {
-  const prefixes = assets.map(getCachePrefix);
-  return getRenderQueue(fileStorage)(async () => {
-    const cachePaths = await fileStorage.listFiles('cache');
+  if (assetPaths.length === 0) return;
+  const prefixes = assetPaths.map(getCachePrefix);
+  await getRenderQueue(fileStorage)(async () => {
+    const cachePaths = await fileStorage.listFiles('cache').catch(() => []);
     await discardFiles(
       fileStorage,
       cachePaths.filter(path => prefixes.some(prefix => path.startsWith(prefix))),
@@ -85,8 +85,8 @@ function getRenderQueue(fileStorage: FileStorage): SerialQueue {
 }
 
 /** An asset's file never changes, so its name identifies the content. */
-function getCachePrefix({ uri }: Pick<Asset, 'uri'>): StoragePath {
-  return `cache/page-${uri.replace(/\W/g, '_')}-`;
+function getCachePrefix(assetPath: StoragePath): StoragePath {
+  return `cache/page-${assetPath.replace(/\W/g, '_')}-`;
 }
 
 function getCachePath(
@@ -95,7 +95,7 @@ function getCachePath(
 ): StoragePath {
   const noteKey = note ? [Math.round(size.width), Math.round(size.height), note.textSize] : [];
   const key = [pageIndex, longEdgePx, color, quality, ...noteKey].join('-');
-  return `${getCachePrefix(asset)}${key}.jpg`;
+  return `${getCachePrefix(asset.uri)}${key}.jpg`;
 }
 
 /** The files are the cache's only state, because the system can delete one at any time. */

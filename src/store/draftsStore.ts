@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getLocalDate } from '@/core/dates';
 import { createId } from '@/core/ids';
+import { listAssetFiles, type Asset } from '@/printing/asset';
+import { createJobTitle } from '@/printing/jobTitle';
 import type { PrintOptions } from '@/printing/printOptions';
 import { listJobFiles, type PageChoice, type PrintJob } from '@/printing/printJob';
 import { deletePageImages } from '@/printing/renderPageImage';
@@ -18,6 +20,8 @@ interface DraftsState {
   drafts: PrintJob[];
   createDraft: (seed: DraftSeed) => string;
   updateDraft: (draftId: string, changes: Partial<PrintJob>) => void;
+  /** Deletes the files of `assets` instead if the preview has closed since they were picked. */
+  addAssets: (draftId: string, assets: Asset[]) => Promise<void>;
   discardDraft: (draftId: string) => Promise<void>;
 }
 export type DraftsStore = StoreApi<DraftsState>;
@@ -59,13 +63,25 @@ export function createDraftsStore(
       });
     },
 
+    addAssets: async (draftId, addedAssets) => {
+      const draft = findDraft(get(), draftId);
+      if (!draft) return files.releaseFiles(addedAssets.flatMap(listAssetFiles));
+      const assets = [...draft.assets, ...addedAssets];
+      // A scan or a note keeps its own title.
+      const hasGeneratedTitle = draft.title === createJobTitle(draft.assets);
+      const title = hasGeneratedTitle ? createJobTitle(assets) : draft.title;
+      get().updateDraft(draftId, { assets, title });
+    },
+
     discardDraft: async draftId => {
       const draft = findDraft(get(), draftId);
       if (!draft) return;
       set({ drafts: get().drafts.filter(other => other !== draft) });
-      await files.releaseFiles(listJobFiles(draft));
-      // The next launch empties the cache if this fails.
-      await deletePageImages(services.fileStorage, draft.assets).catch(() => undefined);
+      const openPaths = new Set(get().drafts.flatMap(listJobFiles));
+      const closedPaths = listJobFiles(draft).filter(path => !openPaths.has(path));
+      await files.releaseFiles(closedPaths);
+      // History and scans keep their files, but need none of the preview's page images.
+      await deletePageImages(services.fileStorage, closedPaths);
     },
   }));
 

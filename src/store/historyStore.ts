@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { addJobsToLedger, AllowanceLedgerSchema, type AllowanceLedger } from '@/billing/allowance';
+import { AllowanceLedgerSchema, updateLedger, type AllowanceLedger } from '@/billing/allowance';
+import { createSerialQueue } from '@/core/serialQueue';
 import { listJobFiles, PrintJobSchema, type PrintJob } from '@/printing/printJob';
+import type { StoragePath } from '@/services/FileStorage';
+import type { PrintResult } from '@/services/PrintDialog';
 import { SINGLE_RECORD_ID } from './recordStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -12,8 +15,10 @@ interface HistoryState {
   allowanceLedger: AllowanceLedger;
   loadHistory: () => Promise<void>;
   addJob: (job: PrintJob) => Promise<void>;
-  /** The changes show in History even if the write then rejects. */
-  updateJob: (jobId: string, changes: Partial<PrintJob>) => Promise<void>;
+  /** The result shows in History even if the write rejects. It also counts for a cleared job. */
+  finishJob: (job: PrintJob, result: PrintResult) => Promise<void>;
+  /** Deletes the thumbnail instead if the job, or its scan, has been removed. */
+  attachThumbnail: (jobId: string, thumbnailUri: StoragePath) => Promise<void>;
   /** Removes the oldest jobs past MAX_HISTORY_LENGTH. */
   pruneHistory: () => Promise<void>;
   clearHistory: () => Promise<void>;
@@ -29,20 +34,36 @@ function usesScan(job: PrintJob, scanId: string): boolean {
 export function createHistoryStore({ records, files }: StoreDependencies): HistoryStore {
   const jobRecords = records.openCollection('job', PrintJobSchema);
   const ledgerRecords = records.openCollection('allowance', AllowanceLedgerSchema);
+  // A dialog can close at any time, and each change depends on the state that the last one left.
+  const enqueue = createSerialQueue();
 
   const store = createStore<HistoryState>((set, get) => {
+    function findJob(jobId: string): PrintJob | undefined {
+      return get().jobs.find(job => job.id === jobId);
+    }
+
     function replaceJob(job: PrintJob): void {
       set({ jobs: get().jobs.map(other => (other.id === job.id ? job : other)) });
+    }
+
+    async function saveJob(job: PrintJob): Promise<void> {
+      await jobRecords.saveRecord(job.id, job);
+      replaceJob(job);
+    }
+
+    async function saveLedger(jobs: PrintJob[]): Promise<void> {
+      const allowanceLedger = updateLedger(get().allowanceLedger, jobs);
+      await ledgerRecords.saveRecord(SINGLE_RECORD_ID, allowanceLedger);
+      set({ allowanceLedger });
     }
 
     async function removeJobs(jobs: PrintJob[]): Promise<void> {
       if (jobs.length === 0) return;
       // The ledger is written first, so an interruption never gives a used print back.
-      const allowanceLedger = addJobsToLedger(get().allowanceLedger, jobs);
-      await ledgerRecords.saveRecord(SINGLE_RECORD_ID, allowanceLedger);
+      await saveLedger(jobs);
       const jobIds = jobs.map(job => job.id);
       await jobRecords.removeRecords(jobIds);
-      set({ allowanceLedger, jobs: get().jobs.filter(job => !jobIds.includes(job.id)) });
+      set({ jobs: get().jobs.filter(job => !jobIds.includes(job.id)) });
       await files.releaseFiles(jobs.flatMap(listJobFiles));
     }
 
@@ -57,31 +78,42 @@ export function createHistoryStore({ records, files }: StoreDependencies): Histo
         set({ jobs, allowanceLedger });
       },
 
-      addJob: async job => {
-        await jobRecords.saveRecord(job.id, job);
-        set({ jobs: [job, ...get().jobs] });
-      },
+      addJob: job =>
+        enqueue(async () => {
+          await jobRecords.saveRecord(job.id, job);
+          set({ jobs: [job, ...get().jobs] });
+        }),
 
-      updateJob: async (jobId, changes) => {
-        const job = get().jobs.find(candidate => candidate.id === jobId);
-        if (!job) return;
-        const updatedJob = { ...job, ...changes };
-        replaceJob(updatedJob);
-        await jobRecords.saveRecord(jobId, updatedJob);
-      },
+      finishJob: (job, result) =>
+        enqueue(async () => {
+          const { status } = result;
+          const storedJob = findJob(job.id);
+          if (!storedJob) return saveLedger([{ ...job, status }]);
+          const errorMessage = status === 'failed' ? result.message : undefined;
+          const finishedJob = { ...storedJob, status, errorMessage };
+          replaceJob(finishedJob);
+          await jobRecords.saveRecord(job.id, finishedJob);
+        }),
 
-      pruneHistory: () => removeJobs(get().jobs.slice(MAX_HISTORY_LENGTH)),
+      attachThumbnail: (jobId, thumbnailUri) =>
+        enqueue(() =>
+          files.retainFiles([thumbnailUri], async () => {
+            const job = findJob(jobId);
+            if (job && job.assets.length > 0) await saveJob({ ...job, thumbnailUri });
+          }),
+        ),
 
-      clearHistory: () => removeJobs(get().jobs),
+      pruneHistory: () => enqueue(() => removeJobs(get().jobs.slice(MAX_HISTORY_LENGTH))),
 
-      removeScanImages: async scanId => {
-        for (const job of get().jobs.filter(candidate => usesScan(candidate, scanId))) {
-          const emptiedJob = { ...job, assets: [], pageChoices: [], thumbnailUri: undefined };
-          await jobRecords.saveRecord(job.id, emptiedJob);
-          replaceJob(emptiedJob);
-          await files.releaseFiles(listJobFiles(job));
-        }
-      },
+      clearHistory: () => enqueue(() => removeJobs(get().jobs)),
+
+      removeScanImages: scanId =>
+        enqueue(async () => {
+          for (const job of get().jobs.filter(candidate => usesScan(candidate, scanId))) {
+            await saveJob({ ...job, assets: [], pageChoices: [], thumbnailUri: undefined });
+            await files.releaseFiles(listJobFiles(job));
+          }
+        }),
     };
   });
 

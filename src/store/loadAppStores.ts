@@ -1,3 +1,4 @@
+import { discardFiles } from '@/core/fileCleanup';
 import type { Services } from '@/services/Services';
 import { createAppStores, type AppStores } from './createAppStores';
 
@@ -11,7 +12,8 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     stores.notes.getState().loadSummaries(),
     stores.scans.getState().loadScans(),
   ]);
-  await deleteLeftoverFiles(services, stores);
+  // Leftover files only take space, so a failure here must not keep the app closed.
+  await deleteLeftoverFiles(services, stores).catch(() => undefined);
   return stores;
 }
 
@@ -19,7 +21,7 @@ async function deleteLeftoverFiles(
   { fileStorage, keyValueStorage }: Services,
   stores: AppStores,
 ): Promise<void> {
-  await stores.files.releaseFiles(await fileStorage.listFiles('cache'));
+  await discardFiles(fileStorage, await fileStorage.listFiles('cache'));
 
   // A record that is unreadable, or not restored from a backup yet, may refer to any asset file.
   const hasRecords = (await keyValueStorage.getAllKeys()).length > 0;

@@ -24,6 +24,11 @@ export function createNotesRepository(records: RecordStore): NotesRepository {
   const noteRecords = records.openCollection('note', NoteSchema);
   const summaryRecords = records.openCollection('noteSummary', NoteSummarySchema);
 
+  /** An unreadable summary stays as it is and counts as missing, so it cannot block its note. */
+  async function removeSummary(noteId: string): Promise<void> {
+    if (!summaryRecords.isUnreadable(noteId)) await summaryRecords.removeRecords([noteId]);
+  }
+
   return {
     async loadSummaries() {
       const summaries = await summaryRecords.loadAllRecords();
@@ -35,13 +40,14 @@ export function createNotesRepository(records: RecordStore): NotesRepository {
     loadNotes: noteIds => noteRecords.loadRecords(noteIds),
 
     async saveNote(note) {
-      await summaryRecords.removeRecords([note.id]);
+      await removeSummary(note.id);
       await noteRecords.saveRecord(note.id, note);
+      if (summaryRecords.isUnreadable(note.id)) return;
       await summaryRecords.saveRecord(note.id, summarizeNote(note));
     },
 
     async removeNote(noteId) {
-      await summaryRecords.removeRecords([noteId]);
+      await removeSummary(noteId);
       await noteRecords.removeRecords([noteId]);
     },
   };

@@ -6,7 +6,7 @@ import type { RunTask } from '@/core/task';
 import { buildPrintFile, type PrintFile } from '@/printing/buildPrintFile';
 import { createJobThumbnail } from '@/printing/jobThumbnail';
 import { PAPERS } from '@/printing/paper';
-import type { PrintJob } from '@/printing/printJob';
+import { listJobFiles, type PrintJob } from '@/printing/printJob';
 import type { PrintResult } from '@/services/PrintDialog';
 import type { Services } from '@/services/Services';
 import type { AppStores } from './createAppStores';
@@ -32,9 +32,14 @@ export async function printDraft(
   const { updateDraft } = stores.drafts.getState();
   updateDraft(draftId, { status: 'rendering' });
   try {
-    const file = await runTask('Preparing to print', task => buildPrintFile(services, draft, task));
-    updateDraft(draftId, { status: 'sent' });
-    return await sendJob(services, stores, createSentJob(services, draft, file), file);
+    // The preview can close, and History can be cleared, before the dialog does.
+    return await stores.files.retainFiles(listJobFiles(draft), async () => {
+      const file = await runTask('Preparing to print', task =>
+        buildPrintFile(services, draft, task),
+      );
+      updateDraft(draftId, { status: 'sent' });
+      return sendJob(services, stores, createSentJob(services, draft, file), file);
+    });
   } finally {
     updateDraft(draftId, { status: 'draft' });
   }
@@ -58,7 +63,7 @@ async function sendJob(
   job: PrintJob,
   file: PrintFile,
 ): Promise<PrintResult> {
-  const { addJob, updateJob, pruneHistory } = stores.history.getState();
+  const { addJob, finishJob, attachThumbnail, pruneHistory } = stores.history.getState();
   let result: PrintResult;
   try {
     // The stored job is the reservation of a free print, so it precedes the dialog.
@@ -75,12 +80,11 @@ async function sendJob(
     await discardFiles(services.fileStorage, [file.path]);
   }
 
-  const errorMessage = result.status === 'failed' ? result.message : undefined;
   // The dialog's result stands even if these writes fail: a job that stays stored as sent counts as
   // a print, and the next print prunes again.
   await Promise.allSettled([
-    updateJob(job.id, { status: result.status, errorMessage }),
-    createJobThumbnail(services, job).then(thumbnailUri => updateJob(job.id, { thumbnailUri })),
+    finishJob(job, result),
+    createJobThumbnail(services, job).then(thumbnailUri => attachThumbnail(job.id, thumbnailUri)),
     pruneHistory(),
   ]);
   return result;

@@ -1,10 +1,14 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
 import { UserError } from '@/core/errors';
 import { createSerialQueue } from '@/core/serialQueue';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 /** Raise it only together with a migration and a stored-data fixture; see docs/storage.md. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
+
+/** Android writes a larger row but cannot read it, which would fail every later launch. */
+const MAX_RECORD_BYTE_COUNT = 1_900_000;
 
 /** The records of one kind, each under its own key `<name>/<id>`. */
 export interface RecordCollection<Value> {
@@ -16,6 +20,8 @@ export interface RecordCollection<Value> {
   /** Rejects for the ID of an unreadable or newer record, which is never overwritten. */
   saveRecord(id: string, value: Value): Promise<void>;
   removeRecords(ids: string[]): Promise<void>;
+  /** True if the last load skipped the record as damaged or of a newer format. */
+  isUnreadable(id: string): boolean;
 }
 
 export interface RecordStore {
@@ -24,6 +30,18 @@ export interface RecordStore {
     schema: v.GenericSchema<unknown, Value>,
   ): RecordCollection<Value>;
   countUnreadableRecords(): number;
+}
+
+function serializeRecord(value: unknown): string {
+  const text = JSON.stringify({ version: FORMAT_VERSION, value });
+  // A UTF-16 code unit takes at most 3 bytes, so no note is ever encoded to be measured.
+  const isTooLarge =
+    text.length * 3 > MAX_RECORD_BYTE_COUNT &&
+    utf8fromStringLoose(text).length > MAX_RECORD_BYTE_COUNT;
+  if (isTooLarge) {
+    throw new UserError('This is too large to save', { hint: 'Split it into smaller parts.' });
+  }
+  return text;
 }
 
 export function createRecordStore(storage: KeyValueStorage): RecordStore {
@@ -86,10 +104,9 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
       loadRecords,
       loadAllRecords,
       saveRecord: (id, value) =>
-        enqueue(() =>
-          storage.setItem(getWritableKey(id), JSON.stringify({ version: FORMAT_VERSION, value })),
-        ),
+        enqueue(() => storage.setItem(getWritableKey(id), serializeRecord(value))),
       removeRecords: ids => enqueue(() => storage.removeMany(ids.map(getWritableKey))),
+      isUnreadable: id => unreadableKeys.has(keyPrefix + id),
     };
   }
 

@@ -30,6 +30,29 @@ test('a selected page carries its rotation', () => {
   expect(selectPages(sourcePages, [createChoice(0, { rotation: 270 })])[0].rotation).toBe(270);
 });
 
+describe('the pages that a note gains when it reflows', () => {
+  const notePages = createPages('note', { width: 595, height: 842 }, { count: 4 });
+
+  function selectKeys(choices: PageChoice[]): string[] {
+    return selectPages([...notePages, sourcePages[0]], choices).map(
+      ({ asset, pageIndex }) => `${asset.id} ${pageIndex}`,
+    );
+  }
+
+  test('stay excluded if the end of the note was excluded', () => {
+    const choices = [
+      createChoice(0, { assetId: 'note' }),
+      createChoice(1, { assetId: 'note', isIncluded: false }),
+    ];
+    expect(selectKeys(choices)).toEqual(['note 0', 'pdf 0']);
+  });
+
+  test('print before the pages that followed the note', () => {
+    const choices = [createChoice(0, { assetId: 'note' }), createChoice(0)];
+    expect(selectKeys(choices)).toEqual(['note 0', 'note 1', 'note 2', 'note 3', 'pdf 0']);
+  });
+});
+
 describe('applyPageRange', () => {
   test('excludes the other pages and leaves them in position', () => {
     expect(applyPageRange(sourcePages, [], '2, 4')).toEqual([

@@ -103,6 +103,6 @@ test.each([
 test("deletePageImages deletes one asset's images and keeps another's", async () => {
   const photoImage = await renderPageImage(services, photoPage, THUMBNAIL);
   for (const page of pdfPages) await renderPageImage(services, page, THUMBNAIL);
-  await deletePageImages(services.fileStorage, [pdfPages[0].asset]);
+  await deletePageImages(services.fileStorage, [pdfPages[0].asset.uri]);
   expect(await services.fileStorage.listFiles('cache')).toEqual([photoImage.path]);
 });

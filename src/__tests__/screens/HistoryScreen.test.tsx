@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PrintJob } from '@/printing/printJob';
 import { createJobRecord, launchWithJobs } from '../support/printJobs';
 import { createOptions } from '../support/printPages';
-import { findText, pressControl, renderApp } from '../support/renderApp';
+import { findControl, findText, pressControl, renderApp } from '../support/renderApp';
 
 const FAILED_JOB = createJobRecord({
   id: 'failed',
@@ -49,4 +49,14 @@ it('explains why a job of a deleted scan cannot be reprinted', async () => {
   await openHistory([createJobRecord({ sourceType: 'scan', assets: [] })]);
   await pressControl(/Scan deleted$/);
   expect(await findText('This scan was deleted')).toBeOnTheScreen();
+});
+
+it('opens one preview when a job is tapped twice', async () => {
+  await openHistory([createJobRecord()]);
+  const row = await findControl(/^Boarding pass.pdf/);
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  expect(screen.getAllByLabelText('Share as PDF', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import type { IncomingFile } from '@/services/FileStorage';
 import type { NodeServices } from '../../../dev/node/createNodeServices';
 import { createSampleFile } from '../../../dev/node/createSampleFile';
 import { listStoredFiles } from '../support/files';
@@ -132,5 +133,22 @@ it('steps through the sheets in the zoom screen', async () => {
 it('deletes the imported files when it closes', async () => {
   const services = await openItinerary();
   await pressControl('Back');
+  await waitFor(async () => expect(await listStoredFiles(services)).toEqual([]), WAIT_OPTIONS);
+});
+
+it('deletes added files that the picker delivers after it has closed', async () => {
+  const services = await openItinerary();
+  let deliverFiles!: (files: IncomingFile[]) => void;
+  services.photoPicker.pickPhotos = () =>
+    new Promise(resolve => (deliverFiles = files => resolve({ status: 'picked', files })));
+  await pressControl('All 2 pages');
+  await pressControl('Add');
+  await pressControl('Photos');
+  await pressControl('Done');
+  await pressControl('Back');
+  const file = await createSampleFile('Sunset.jpg');
+  await act(async () => deliverFiles([file]));
+
+  await waitFor(() => expect(services.fileStorage.releasedFiles).toContain(file), WAIT_OPTIONS);
   await waitFor(async () => expect(await listStoredFiles(services)).toEqual([]), WAIT_OPTIONS);
 });

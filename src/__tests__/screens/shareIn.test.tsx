@@ -63,3 +63,8 @@ it('opens a shared text file as a note', async () => {
   await shareSample(await renderApp(), 'Packing list.txt');
   expect(await findControl('Note text')).toHaveDisplayValue(/Packing list/);
 });
+
+it('opens a PDF by its signature although it is named as a text file', async () => {
+  await shareSample(await renderApp(), 'Itinerary.pdf', 'Itinerary.txt');
+  expect(await findControl('Print 2 sheets')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { listJobFiles } from '@/printing/printJob';
+import { loadAppStores } from '@/store/loadAppStores';
 import { listStoredFiles } from '../support/files';
 import { launchApp, openPhotoDraft, printPhoto } from '../support/printJobs';
 
@@ -31,4 +32,11 @@ it('keeps asset files while any record is unreadable', async () => {
   await app.services.fileStorage.writeBase64('assets/newer.jpg', '');
   await app.services.keyValueStorage.setItem('job/newer', '{"version":2}');
   expect(await listStoredFiles((await launchApp(app)).services)).toEqual(['assets/newer.jpg']);
+});
+
+it('launches although leftover files cannot be listed', async () => {
+  const app = await launchApp();
+  await printPhoto(app);
+  jest.spyOn(app.services.fileStorage, 'listFiles').mockRejectedValue(new Error('EACCES'));
+  expect((await loadAppStores(app.services)).history.getState().jobs).toHaveLength(1);
 });

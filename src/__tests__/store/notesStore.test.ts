@@ -50,6 +50,19 @@ describe('saving', () => {
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(['note/packing', 'noteSummary/packing']);
   });
 
+  it('saves a note whose summary is unreadable, and leaves the summary as it is', async () => {
+    await storeNotes(services, [NOTE]);
+    await services.keyValueStorage.setItem('noteSummary/packing', '{"vers');
+    const notes = await loadNotesStore();
+    notes.getState().editNote(EDITED_NOTE);
+    await notes.getState().saveNotes();
+
+    expect(await readStoredBodies()).toEqual([EDITED_NOTE.body]);
+    expect(await services.keyValueStorage.getMany(['noteSummary/packing'])).toEqual({
+      'noteSummary/packing': '{"vers',
+    });
+  });
+
   it('does not keep a note that has been emptied', async () => {
     await storeNotes(services, [NOTE]);
     const notes = await loadNotesStore();
@@ -197,7 +210,7 @@ describe('searching', () => {
   it('stops when its task is cancelled', async () => {
     await storeNotes(services, [NOTE]);
     const notes = await loadNotesStore();
-    const task = { ...createDetachedTask(), signal: AbortSignal.abort() };
+    const task = createDetachedTask(AbortSignal.abort());
 
     await expect(notes.getState().searchNotes('list', task)).rejects.toThrow(TaskCancelledError);
   });

@@ -24,6 +24,13 @@ it('accepts no write after a failed load', async () => {
   await expect(collection.saveRecord('first', 'paper')).rejects.toThrow('not loaded');
 });
 
+it('refuses a record that Android could not read back at launch', async () => {
+  const { keyValueStorage, collection } = await openCollection();
+  await collection.loadAllRecords();
+  await expect(collection.saveRecord('long', '紙'.repeat(700_000))).rejects.toThrow('too large');
+  expect(await keyValueStorage.getAllKeys()).toEqual([]);
+});
+
 describe.each([
   ['truncated', '{"version":1,"val'],
   ['invalid', '{"version":1,"value":7}'],
