@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import * as v from 'valibot';
 import { withCachedFile, type ImportSource } from '@/core/cachedFile';
 import { toUserError, UserError } from '@/core/errors';
@@ -48,9 +50,15 @@ function parseArguments(): RenderArguments {
       encoding: { type: 'string' },
     },
   });
-  const outputFile = values['output-file'];
-  if (!outputFile || positionals.length === 0) {
+  if (!values['output-file'] || positionals.length === 0) {
     throw new Error('--output-file and at least one INPUT are required.');
+  }
+  const outputFile = resolveArgumentPath(values['output-file']);
+  if (!existsSync(path.dirname(outputFile))) {
+    throw new Error(`The directory ${path.dirname(outputFile)} of --output-file does not exist.`);
+  }
+  if (values.encoding !== undefined && !normalizeEncoding(values.encoding)) {
+    throw new Error(`--encoding ${values.encoding} is not a WHATWG encoding label.`);
   }
   const options = v.safeParse(PrintOptionsSchema, {
     ...values,
@@ -59,10 +67,11 @@ function parseArguments(): RenderArguments {
   });
   if (!options.success) {
     const [issue] = options.issues;
-    throw new Error(`Option ${v.getDotPath(issue)}: ${issue.message}.`);
+    const optionName = v.getDotPath(issue);
+    throw new Error(`--${optionName === 'perSheet' ? 'per-sheet' : optionName}: ${issue.message}.`);
   }
   return {
-    outputFile: resolveArgumentPath(outputFile),
+    outputFile,
     inputFiles: positionals.map(resolveArgumentPath),
     options: options.output,
     pageRange: values.pages,
@@ -137,11 +146,14 @@ function reportError(message: string): void {
   process.exitCode = 1;
 }
 
+function reportRenderError(error: unknown): void {
+  if (!(error instanceof UserError)) console.error(error);
+  reportError(toUserError(error, RENDER_FAILED_MESSAGE).message);
+}
+
 try {
-  renderFile(parseArguments()).catch((error: unknown) => {
-    if (!(error instanceof UserError)) console.error(error);
-    reportError(toUserError(error, RENDER_FAILED_MESSAGE).message);
-  });
+  if (process.argv.includes('--help')) console.log(USAGE);
+  else renderFile(parseArguments()).catch(reportRenderError);
 } catch (error) {
   console.error(USAGE);
   reportError((error as Error).message);

@@ -41,3 +41,12 @@ export async function writeText(
     await yieldToUi(createDetachedTask());
   }
 }
+
+/** The bytes never enter JavaScript. */
+export async function copyFile(
+  fileStorage: FileStorage,
+  source: StoragePath,
+  destination: StoragePath,
+): Promise<void> {
+  await fileStorage.sliceFile(source, destination, 0, await fileStorage.getByteCount(source));
+}

@@ -1,3 +1,5 @@
+import { copyFile } from '@/core/fileBytes';
+import { deleteOnFailure } from '@/core/fileCleanup';
 import { createFilePath } from '@/core/paths';
 import type { StoragePath } from '@/services/FileStorage';
 import { loadSourcePages } from './loadSourcePages';
@@ -19,6 +21,6 @@ export async function createJobThumbnail(
     color: options.color,
   });
   const path = createFilePath('assets', 'jpg');
-  await fileStorage.sliceFile(image.path, path, 0, await fileStorage.getByteCount(image.path));
+  await deleteOnFailure(fileStorage, path, () => copyFile(fileStorage, image.path, path));
   return path;
 }

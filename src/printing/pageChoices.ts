@@ -36,17 +36,22 @@ export function resolvePageChoices(
 
 /** The pages that a note gains when it reflows follow its former last page and copy its choice. */
 function extendNoteChoices(sourcePages: SourcePage[], pageChoices: PageChoice[]): PageChoice[] {
-  const choices = [...pageChoices];
-  const findChoiceIndex = (assetId: string, pageIndex: number): number =>
-    choices.findIndex(choice => choice.assetId === assetId && choice.pageIndex === pageIndex);
+  const gainedKeys = new Set(
+    sourcePages
+      .filter(page => page.asset.mime === 'text/plain')
+      .map(page => getPageKey(page.asset.id, page.pageIndex)),
+  );
+  for (const { assetId, pageIndex } of pageChoices)
+    gainedKeys.delete(getPageKey(assetId, pageIndex));
 
-  for (const { asset, pageIndex } of sourcePages) {
-    if (asset.mime !== 'text/plain' || findChoiceIndex(asset.id, pageIndex) !== -1) continue;
-    const previousIndex = findChoiceIndex(asset.id, pageIndex - 1);
-    if (previousIndex === -1) continue;
-    choices.splice(previousIndex + 1, 0, { ...choices[previousIndex], pageIndex });
-  }
-  return choices;
+  return pageChoices.flatMap(choice => {
+    const choices = [choice];
+    let pageIndex = choice.pageIndex + 1;
+    for (; gainedKeys.has(getPageKey(choice.assetId, pageIndex)); pageIndex++) {
+      choices.push({ ...choice, pageIndex });
+    }
+    return choices;
+  });
 }
 
 /** Returns the included pages in print order. */

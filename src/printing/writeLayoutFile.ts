@@ -1,3 +1,4 @@
+import { copyFile } from '@/core/fileBytes';
 import { deleteOnFailure } from '@/core/fileCleanup';
 import { createFilePath } from '@/core/paths';
 import { throwIfCancelled, type Task } from '@/core/task';
@@ -48,12 +49,8 @@ export async function writeLayoutFile(
   const path = createFilePath('cache', 'pdf');
   return deleteOnFailure(fileStorage, path, async () => {
     const originalPath = await findPassThroughFile(services, layout, content.options);
-    if (originalPath) {
-      const byteCount = await fileStorage.getByteCount(originalPath);
-      await fileStorage.sliceFile(originalPath, path, 0, byteCount);
-    } else {
-      await writeSheets(services, path, request, task);
-    }
+    if (originalPath) await copyFile(fileStorage, originalPath, path);
+    else await writeSheets(services, path, request, task);
     throwIfCancelled(task);
     return path;
   });

@@ -36,3 +36,8 @@ test("exits with status 1 and the user's message for a bad file", async () => {
   const result = await runRender('--color mono', 'input.pdf', new Uint8Array());
   expect(result).toMatchObject({ status: 1, lastLine: '{"error":"File could not be read"}' });
 });
+
+test('names an unknown encoding label as the error, not the file', async () => {
+  const result = await runRender('--encoding latin-99', 'input.txt', Buffer.from('Milk'));
+  expect(result).toMatchObject({ status: 1, lastLine: expect.stringContaining('latin-99') });
+});
