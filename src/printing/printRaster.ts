@@ -4,18 +4,22 @@ import { renderPageImage, type PageImage, type PageImageServices } from './rende
 import { convertPtToPx, PRINT_DPI } from './resolution';
 import type { PagePlacement } from './sheetLayout';
 
-/** Legal paper at 300 dpi. Only a page that is larger than its sheet asks for more. */
+/** Legal paper at 300 dpi. Only a larger page asks for more. */
 const MAX_RASTER_LONG_EDGE_PX = 4200;
 
-/** Renders the page at 300 dpi of its printed size. */
+/**
+ * Renders the page at 300 dpi of its printed size. A PDF page that is scaled down keeps 300 dpi of
+ * its own size, so that the bars of a barcode do not merge.
+ */
 export function rasterizePlacement(
   services: PageImageServices,
   { page, rect }: PagePlacement,
   color: PrintOptions['color'],
   { signal }: Task,
 ): Promise<PageImage> {
-  const printedEdgePx = convertPtToPx(Math.max(rect.width, rect.height), PRINT_DPI);
-  const longEdgePx = Math.min(printedEdgePx, MAX_RASTER_LONG_EDGE_PX);
+  const sizes = page.asset.mime === 'application/pdf' ? [rect, page.size] : [rect];
+  const longEdgePt = Math.max(...sizes.flatMap(({ width, height }) => [width, height]));
+  const longEdgePx = Math.min(convertPtToPx(longEdgePt, PRINT_DPI), MAX_RASTER_LONG_EDGE_PX);
   return renderPageImage(services, page, { longEdgePx, color, signal });
 }
 

@@ -129,13 +129,15 @@ describe('black and white', () => {
     expect(isGrayscale(page)).toBe(true);
   });
 
-  test('a page is rasterised at 300 dpi of its printed size', async () => {
-    const assets = await importAssets(services, [
-      await createRedPdf(1, { width: 600, height: 900 }),
-    ]);
+  test.each([
+    ['its printed size if it is scaled up', { width: 144, height: 216 }, 1800],
+    ['its own size if it is scaled down', { width: 360, height: 540 }, 2250],
+    ['Legal paper at most', { width: 200, height: 2000 }, 4200],
+  ])('a PDF page is rasterised at 300 dpi of %s', async (_, size, longEdgePx) => {
+    const assets = await importAssets(services, [await createRedPdf(1, size)]);
     const rasterizePage = jest.spyOn(services.pdfRasterizer, 'rasterizePage');
     await buildBytes(createContent(assets, MONO_OPTIONS));
-    expect(rasterizePage.mock.calls).toMatchObject([[{ longEdgePx: 1800 }]]);
+    expect(rasterizePage.mock.calls).toMatchObject([[{ longEdgePx }]]);
   });
 
   test('cancel leaves no PDF, and a retry reuses the finished page', async () => {

@@ -28,7 +28,7 @@ const PRINT_MODES = [
   { perSheet: 2, color: 'mono' },
 ] as const;
 
-const PRINTER_DPI = 600;
+const SAMPLING_DPI = 400;
 const PREVIEW_LONG_EDGE_PX = 800;
 const SAMPLE_STEP_PT = 0.05;
 const MAX_DARK_VALUE = 170;
@@ -158,7 +158,7 @@ describe('fine detail', () => {
   it.each(PRINT_MODES)(
     'keeps every bar, 0.25 pt line and stem of 5 pt text at $perSheet per sheet in $color',
     async mode => {
-      const { output } = await printPdf(await createDetailPdf(), mode, PRINTER_DPI);
+      const { output } = await printPdf(await createDetailPdf(), mode, SAMPLING_DPI);
       const strokeCounts = Object.values(ROWS_Y).map(y => countDarkRuns(output, 90, 300, y));
       expect(strokeCounts).toEqual([STROKE_COUNT, STROKE_COUNT, STROKE_COUNT]);
     },

@@ -1,15 +1,10 @@
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
-import type { PixelSize } from '@/services/ImageResizer';
 import type { PrintPage } from '../pages';
 import type { PdfIndex } from '../pdfImport/pdfIndex';
+import type { PageImage } from '../renderPageImage';
 import type { Layer } from './finishDocument';
 import type { PdfFileWriter } from './PdfFileWriter';
 import type { XObject } from './writeSide';
-
-/** An RGB JPEG of the upright page, before the user's rotation. */
-export interface PageImage extends PixelSize {
-  path: StoragePath;
-}
 
 /** Resolves undefined for a page of a PDF that stays vector. */
 export type GetPageImage = (page: PrintPage) => Promise<PageImage | undefined>;
