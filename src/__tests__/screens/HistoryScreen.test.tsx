@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PrintJob } from '@/printing/printJob';
 import { createJobRecord, launchWithJobs } from '../support/printJobs';
 import { createOptions } from '../support/printPages';
-import { findControl, findText, pressControl, renderApp } from '../support/renderApp';
+import { findControl, findText, pressControl, pressTab, renderApp } from '../support/renderApp';
 
 const FAILED_JOB = createJobRecord({
   id: 'failed',
@@ -16,7 +16,7 @@ const FAILED_JOB = createJobRecord({
 
 async function openHistory(jobs: PrintJob[]): Promise<void> {
   await renderApp((await launchWithJobs(jobs)).services);
-  await pressControl(/^History/);
+  await pressTab('History');
 }
 
 it('has an empty state', async () => {

@@ -6,13 +6,14 @@ import {
   findControl,
   findText,
   pressControl,
+  pressTab,
   renderApp,
 } from '../support/renderApp';
 import { injectWriteFault } from '../support/writeFaults';
 
 async function openSettings(): Promise<HeadlessApp['services']> {
   const services = await renderApp((await launchWithJobs([createJobRecord()])).services);
-  await pressControl(/^Settings/);
+  await pressTab('Settings');
   return services;
 }
 

@@ -27,6 +27,12 @@ export async function pressControl(label: string | RegExp): Promise<void> {
   await act(async () => fireEvent.press(control));
 }
 
+/** React Navigation labels a tab only on iOS. On Android its text is its accessible name. */
+export async function pressTab(title: string): Promise<void> {
+  const tab = await findText(title);
+  await act(async () => fireEvent.press(tab));
+}
+
 /** Jest has no layout engine, so a test gives each `MeasuredView` its size. */
 export async function layOutMeasuredViews(width = 390, height = 320): Promise<void> {
   for (const view of await screen.findAllByTestId('measured-view', {}, WAIT_OPTIONS)) {
