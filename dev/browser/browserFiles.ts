@@ -23,7 +23,7 @@ const rasterizeSvg: SvgRasterizer = async (svg, format) => {
 };
 
 /** Generates a sample on its first use. A file from disk is returned as it is. */
-export async function loadFile(source: SampleName | File): Promise<File> {
+async function loadFile(source: SampleName | File): Promise<File> {
   if (typeof source !== 'string') return source;
   const file =
     sampleFiles.get(source) ??

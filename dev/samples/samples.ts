@@ -8,7 +8,7 @@ const LONG_EDGE_PX = 1600;
 const SHORT_EDGE_PX = 1200;
 
 /** SVG sources. A sample reaches the app in the format of its extension. */
-export const LIBRARY_PHOTOS = {
+const LIBRARY_PHOTOS = {
   'Sunset.jpg': drawLandscape(LANDSCAPES.sunset, LONG_EDGE_PX, SHORT_EDGE_PX),
   'Valley.jpg': drawLandscape(LANDSCAPES.valley, LONG_EDGE_PX, SHORT_EDGE_PX),
   'Coast.jpg': drawLandscape(LANDSCAPES.coast, LONG_EDGE_PX, SHORT_EDGE_PX),

@@ -33,12 +33,7 @@ export function limitLongEdge({ width, height }: Size, maxLongEdgePx: number): P
 }
 
 /** Fills a canvas of `size` with `source`, a rectangle of `image`. Mipmaps prevent aliasing. */
-export function drawResampled(
-  canvas: SkCanvas,
-  image: SkImage,
-  source: Rect,
-  size: PixelSize,
-): void {
+function drawResampled(canvas: SkCanvas, image: SkImage, source: Rect, size: PixelSize): void {
   // `drawImageRectOptions` ignores the mipmap mode, because it keeps strictly inside `source`.
   canvas.scale(size.widthPx / source.width, size.heightPx / source.height);
   canvas.drawImageOptions(image, -source.x, -source.y, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR);

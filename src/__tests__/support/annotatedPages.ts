@@ -37,7 +37,7 @@ export interface InkBounds {
   top: number;
 }
 
-export const PAGE_SIZE_PT = 200;
+const PAGE_SIZE_PT = 200;
 export const RECT = [50, 80, 150, 120];
 
 const PIXELS_PER_POINT = 2;
@@ -45,7 +45,7 @@ const MAX_INK_VALUE = 200;
 
 type DescribePage = AnnotatedPage | ((context: PDFContext) => AnnotatedPage);
 
-export async function createAnnotatedPdf(describePage: DescribePage): Promise<Uint8Array> {
+async function createAnnotatedPdf(describePage: DescribePage): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   const { context } = document;
   const { node } = document.addPage([PAGE_SIZE_PT, PAGE_SIZE_PT]);

@@ -10,7 +10,7 @@ import { createTestImage } from './images';
 import { importAssets } from './imports';
 import { createOptions, SAMPLE_ASSETS } from './printPages';
 
-export const NOON = '2027-01-07T12:00:00.000Z';
+const NOON = '2027-01-07T12:00:00.000Z';
 
 /** The app without its screens. */
 export interface HeadlessApp {

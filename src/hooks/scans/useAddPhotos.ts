@@ -1,7 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { toUserError } from '@/core/errors';
 import type { Task } from '@/core/task';
-import { formatCount } from '@/core/text';
 import type { ImportFailure } from '@/printing/importFiles';
 import { MAX_JOB_IMAGE_COUNT } from '@/printing/limits';
 import { UNREADABLE_FILE_MESSAGE } from '@/printing/messages';
@@ -10,12 +8,14 @@ import { useServices } from '@/services/ServicesContext';
 import { useDialogs } from '../useDialogs';
 import { usePickPhotos } from '../usePickPhotos';
 import { useRunTask } from '../useRunTask';
+import { useShowImportFailures } from '../useShowImportFailures';
 import type { ScanSession } from './useScanSession';
 
 /** Adds photos from the library as pages. Neither a bad photo nor Cancel removes the others. */
 export function useAddPhotos(session: ScanSession): () => void {
   const { fileStorage } = useServices();
-  const { runAction, showMessage } = useDialogs();
+  const { runAction } = useDialogs();
+  const showFailures = useShowImportFailures();
   const pickPhotos = usePickPhotos();
   const runTask = useRunTask();
 
@@ -49,14 +49,7 @@ export function useAddPhotos(session: ScanSession): () => void {
       const { storedCount, failures } = await runTask('Adding photos', task =>
         storePhotos(files, task),
       );
-      if (failures.length > 0) {
-        await showMessage({
-          icon: CircleAlert,
-          tone: 'error',
-          title: `${formatCount(failures.length, 'photo')} could not be added`,
-          message: failures.map(({ name, error }) => `${name}: ${error.message}`).join('\n'),
-        });
-      }
+      await showFailures(failures, files.length);
       session.showStoredPhotos(storedCount);
     });
 }
