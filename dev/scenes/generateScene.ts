@@ -2,7 +2,13 @@ import sharp from 'sharp';
 import { clampValue, type Size } from '@/core/geometry';
 import { mapCorners, type Quadrilateral } from '@/core/polygon';
 import { choosePose } from './choosePose';
-import { drawPageContent } from './drawPageContent';
+import {
+  drawChecklist,
+  drawFlatBook,
+  drawPage,
+  drawShadedFacingPage,
+  drawSpiralNotebook,
+} from './drawPages';
 import {
   drawCastShadow,
   drawClutter,
@@ -11,13 +17,7 @@ import {
   drawLightFalloff,
   drawPenAndCable,
 } from './drawSurroundings';
-import {
-  createProjection,
-  drawPageRect,
-  projectCorners,
-  UNIT_RECT,
-  type Projection,
-} from './projectPage';
+import { createProjection, projectCorners } from './projectPage';
 import { SeededRandom } from './SeededRandom';
 
 export const SCENE_KINDS = [
@@ -32,6 +32,9 @@ export const SCENE_KINDS = [
   'touchingFrame',
   'fillingFrame',
   'noPage',
+  'spiralNotebook',
+  'flatBook',
+  'checklistTouchingFrame',
 ] as const;
 export type SceneKind = (typeof SCENE_KINDS)[number];
 
@@ -47,7 +50,23 @@ const COVERAGE_RANGES: Partial<Record<SceneKind, [number, number]>> = {
   card: [0.35, 0.8],
   touchingFrame: [0.97, 1.06],
   fillingFrame: [1.2, 1.3],
+  spiralNotebook: [0.65, 0.93],
+  flatBook: [0.65, 0.93],
+  checklistTouchingFrame: [0.97, 1.06],
 };
+const PAGE_DRAWERS: Partial<Record<SceneKind, typeof drawPage>> = {
+  spiralNotebook: drawSpiralNotebook,
+  flatBook: drawFlatBook,
+  checklistTouchingFrame: drawChecklist,
+};
+/** These need the page, or its facing page, to reach the side of the photo. */
+const PORTRAIT_KINDS: SceneKind[] = [
+  'touchingFrame',
+  'fillingFrame',
+  'spiralNotebook',
+  'flatBook',
+  'checklistTouchingFrame',
+];
 const PORTRAIT_SIZE = { width: 600, height: 800 };
 const IMAGE_SIZES = [
   PORTRAIT_SIZE,
@@ -56,24 +75,27 @@ const IMAGE_SIZES = [
   { width: 800, height: 600 },
 ];
 const SENSOR_NOISE_LEVELS = 5;
+/** It does not depend on the number of kinds, so that a new kind leaves the other scenes alone. */
+const SEED_STRIDE = 11;
 
 /** Draws a photo of a document. The same `kind` and `seed` give the same photo. */
 export async function generateScene(kind: SceneKind, seed: number): Promise<Scene> {
-  const random = new SeededRandom(seed * SCENE_KINDS.length + SCENE_KINDS.indexOf(kind));
-  const size = kind.endsWith('Frame') ? PORTRAIT_SIZE : random.pickItem(IMAGE_SIZES);
+  const random = new SeededRandom(seed * SEED_STRIDE + SCENE_KINDS.indexOf(kind));
+  const size = PORTRAIT_KINDS.includes(kind) ? PORTRAIT_SIZE : random.pickItem(IMAGE_SIZES);
   const pose = choosePose(random, size, {
     aspectRatio: ASPECT_RATIOS[kind] ?? A4_ASPECT_RATIO,
     coverage: random.getNumber(...(COVERAGE_RANGES[kind] ?? [0.5, 0.93])),
   });
   const project = createProjection(pose, size);
   const hasClutter = kind === 'clutter' || kind === 'noPage';
+  const drawDocument = PAGE_DRAWERS[kind] ?? drawPage;
   const layers = [
     kind === 'whiteOnWhite'
       ? drawDesk(random, size, random.getColor([0, 20], [85, 95]), 0.01)
       : drawDesk(random, size, random.getColor([0, 45], [8, 78]), random.getNumber(0, 0.15)),
     drawClutter(random, size, random.pickItem(hasClutter ? [3, 5, 8] : [0, 0, 1])),
-    kind === 'book' ? drawFacingPage(random, project) : '',
-    kind === 'noPage' ? '' : drawPage(random, project, choosePaperColor(random, kind)),
+    kind === 'book' ? drawShadedFacingPage(random, project) : '',
+    kind === 'noPage' ? '' : drawDocument(random, project, choosePaperColor(random, kind)),
     hasClutter ? drawPenAndCable(random, size) : '',
     kind === 'fingers'
       ? drawFingers(random, project({ x: 1, y: random.getNumber(0, 1) }), pose.center)
@@ -94,27 +116,6 @@ export async function generateScene(kind: SceneKind, seed: number): Promise<Scen
 
 function choosePaperColor(random: SeededRandom, kind: SceneKind): string {
   return kind === 'card' ? random.getColor([10, 70], [40, 92]) : random.getColor([0, 40], [88, 97]);
-}
-
-function drawPage(random: SeededRandom, project: Projection, color: string): string {
-  const offset = `${random.getNumber(-2, 2)} ${random.getNumber(-1, 3)}`;
-  const contactShadow = `transform="translate(${offset})" stroke="black" stroke-width="2"
-    opacity="${random.getNumber(0.05, 0.3)}"`;
-  return [
-    drawPageRect(project, UNIT_RECT, contactShadow),
-    drawPageRect(project, UNIT_RECT, `fill="${color}"`),
-    drawPageContent(random, project),
-  ].join('');
-}
-
-/** The cover of an open book and its left page, which runs out of the photo. */
-function drawFacingPage(random: SeededRandom, project: Projection): string {
-  const cover = { x: -1.5, y: -0.015, width: 2.52, height: 1.03 };
-  const projectLeft: Projection = ({ x, y }) => project({ x: 1.5 * (x - 1), y });
-  return [
-    drawPageRect(project, cover, `fill="${random.getColor([10, 60], [15, 50])}"`),
-    drawPage(random, projectLeft, random.getColor([0, 15], [72, 85])),
-  ].join('');
 }
 
 /** Rasterises `markup` with a camera's blur, noise and compression. */

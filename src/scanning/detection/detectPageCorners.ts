@@ -13,6 +13,7 @@ import { refineCorners } from './refineCorners';
 import { scoreCandidate } from './scoreCandidate';
 import { selectPage } from './selectPage';
 import { traceLine } from './traceLine';
+import { trimFacingPage } from './trimFacingPage';
 
 /** The distances in pixels in this directory are for images of these sizes. */
 export const SEARCH_LONG_EDGE_PX = 320;
@@ -52,8 +53,9 @@ export async function detectPageCorners(
   const page = selectPage(candidates.map(candidate => scoreCandidate(analysis, candidate)));
   if (!page) return undefined;
   await yieldToUi(task);
+  const corners = trimFacingPage(search, page.corners);
   const detailScale = { width: detail.width / search.width, height: detail.height / search.height };
-  const refinedCorners = refineCorners(detail, scaleCorners(page.corners, detailScale));
+  const refinedCorners = refineCorners(detail, scaleCorners(corners, detailScale));
   return {
     corners: normalizeCorners(refinedCorners, detail),
     confidence: 1 / (1 + Math.exp(-page.score)),

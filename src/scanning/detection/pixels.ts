@@ -38,6 +38,10 @@ export function saturateValue(value: number, halfValue: number): number {
   return value / (halfValue + (value < 0 ? -value : value));
 }
 
+export function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
 function getDifferenceLength(red: number, green: number, blue: number): number {
   const redGreen = CHROMA_GAIN * (red - green);
   const blueGreen = CHROMA_GAIN * (blue - green);

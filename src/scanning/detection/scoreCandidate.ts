@@ -4,7 +4,7 @@ import { estimatePageShape } from '../rendering/estimatePageShape';
 import type { Candidate } from './findCandidates';
 import { getInk, type InkMap } from './inkMap';
 import { measureSide, type SideMeasures } from './measureSide';
-import { getColorDistance, saturateValue } from './pixels';
+import { getColorDistance, getMean, saturateValue } from './pixels';
 import type { ImageAnalysis } from './traceLine';
 
 const INK_GRID_SIZE = 7;
@@ -83,10 +83,6 @@ function measureTerms({ image, ink }: ImageAnalysis, { corners, sides }: Candida
     smallness: Math.max(0, Math.log(MIN_USUAL_AREA_FRACTION / areaFraction)),
     frameSides: (sides.length - measures.length) * (2 - areaFraction),
   };
-}
-
-function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value) / values.length;
 }
 
 /** Returns the distance of the quad's centre from the image's, as a fraction of the image. */
