@@ -19,6 +19,10 @@ export function getLocalDate(clock: Clock, instant: Date = clock.getTime()): str
   return toWallTime(clock, instant).toISOString().slice(0, 10);
 }
 
+export function isToday(clock: Clock, timestamp: string): boolean {
+  return getLocalDate(clock, new Date(timestamp)) === getLocalDate(clock);
+}
+
 export function getMsUntilMidnight(clock: Clock): number {
   return MS_PER_DAY - (toWallTime(clock, clock.getTime()).getTime() % MS_PER_DAY);
 }

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { createNoteAsset } from '@/notes/createNoteAsset';
 import type { NoteContent } from '@/notes/note';
 import { useServices } from '@/services/ServicesContext';
@@ -32,7 +32,7 @@ export function useNoteActions(): NoteActions {
     },
     deleteNote: async noteId => {
       const isConfirmed = await confirmAction({
-        icon: Trash2,
+        icon: Trash,
         title: 'Delete this note?',
         message: 'This cannot be undone. Anything you printed from it stays in History.',
         confirmLabel: 'Delete',

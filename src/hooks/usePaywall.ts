@@ -12,7 +12,7 @@ interface PaywallProblem {
   retry?: () => void;
 }
 
-interface Paywall {
+export interface Paywall {
   plans: Plan[] | undefined;
   pendingRequest: 'plans' | 'purchase' | 'restore' | undefined;
   /** Why there are no plans to show. */

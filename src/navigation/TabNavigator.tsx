@@ -7,10 +7,12 @@ import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useShareIn } from '@/hooks/useShareIn';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -19,7 +21,18 @@ import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const TAB_BAR_HEIGHT = 54;
+const TAB_BAR_HEIGHTS = { regular: 54, landscapePhone: 45 };
+const LABEL_LINE_HEIGHT = 14;
+
+/** Android scales the labels with the font. iOS keeps them small and enlarges one on a long press. */
+function useTabBarHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const labelScale = Platform.OS === 'android' ? Math.max(fontScale, 1) : 1;
+  const baseHeight = isShort ? TAB_BAR_HEIGHTS.landscapePhone : TAB_BAR_HEIGHTS.regular;
+  return baseHeight + LABEL_LINE_HEIGHT * (labelScale - 1) + insets.bottom;
+}
 
 function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
   return {
@@ -30,7 +43,7 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 /** The bottom of the stack. It is always mounted, so it also hosts the app-wide listeners. */
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const tabBarHeight = useTabBarHeight();
   useEntitlementRefresh();
   useShareIn();
 
@@ -39,7 +52,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: tabBarHeight },
       }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} options={createTabOptions(House)} />

@@ -1,10 +1,11 @@
 import History from 'lucide-react-native/icons/history';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { StateView } from '@/components/common/StateView';
@@ -42,7 +43,11 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="History" />
-      <View role="radiogroup" aria-label="Status" className="w-full max-w-readable self-center">
+      <CompactTextView
+        role="radiogroup"
+        aria-label="Status"
+        className="w-full max-w-readable self-center"
+      >
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -57,11 +62,15 @@ export function HistoryScreen(): ReactElement {
             />
           ))}
         </ScrollView>
-      </View>
+      </CompactTextView>
       {matchingJobs.length > 0 ? (
         <HistoryList jobs={matchingJobs} />
       ) : (
-        <StateView icon={ListFilter} title={`No ${statusFilter} prints`}>
+        <StateView
+          icon={ListFilter}
+          title={`No ${statusFilter} prints`}
+          message="Your other prints are under All."
+        >
           <Button label="Show all" variant="secondary" onPress={() => setStatusFilter('all')} />
         </StateView>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { AllowanceBadge } from '@/components/home/AllowanceBadge';
@@ -15,12 +16,12 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <ScrollView contentContainerClassName="w-full max-w-4xl gap-3 self-center p-4 pt-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <CompactTextView className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText role="heading" variant="display">
             Platen
           </AppText>
           <AllowanceBadge />
-        </View>
+        </CompactTextView>
         {unreadableCount > 0 && (
           <Notice
             tone="yellow"

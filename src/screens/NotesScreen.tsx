@@ -2,7 +2,6 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { BackButton } from '@/components/common/BackButton';
 import { Button } from '@/components/common/Button';
@@ -54,9 +53,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
       />
       {hasNotes ? (
         <>
-          <View className="px-4 pb-1.5 pt-1">
-            <SearchField label="Search notes" value={query} onChange={setQuery} />
-          </View>
+          <SearchField label="Search notes" value={query} onChange={setQuery} />
           <NoteSearchResults query={query} />
           {!isKeyboardVisible && (
             <FloatingButton icon={Plus} label="New note" onPress={startNote} />
@@ -67,7 +64,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
           icon={NotebookPen}
           tone="yellow"
           title="No notes yet"
-          message="Type, paste or import text, then print it."
+          message="Type, paste or import text to print."
         >
           <Button label="New note" icon={Plus} onPress={startNote} />
           <Button label="Import .txt" icon={FileInput} variant="secondary" onPress={startImport} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { BackButton } from '@/components/common/BackButton';
 import { Card } from '@/components/common/Card';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -25,11 +26,11 @@ export function PrinterHelpScreen(): ReactElement {
         <Card className="gap-5 p-4" style={{ marginBottom: insets.bottom }}>
           {PRINTER_HELP_STEPS.map(({ title, text }, index) => (
             <View key={title} accessible className="flex-row items-start gap-3">
-              <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accent-tint">
+              <CompactTextView className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accent-tint">
                 <AppText variant="footnote" tone="accent" className="font-semibold">
                   {index + 1}
                 </AppText>
-              </View>
+              </CompactTextView>
               <View className="flex-1 gap-1 pt-1">
                 <AppText className="font-semibold">{title}</AppText>
                 <AppText tone="muted">{text}</AppText>

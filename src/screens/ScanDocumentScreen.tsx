@@ -3,12 +3,12 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { BackButton } from '@/components/common/BackButton';
-import { Button } from '@/components/common/Button';
+import { BottomBar } from '@/components/common/BottomBar';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScanButtonRow } from '@/components/scans/ScanButtonRow';
 import { ScanPageGrid } from '@/components/scans/ScanPageGrid';
-import { ScanBottomBar } from '@/components/scans/ScanBottomBar';
 import { useRequiredScan } from '@/hooks/scans/useScan';
 import { useScanActions } from '@/hooks/scans/useScanActions';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,28 +28,19 @@ export function ScanDocumentScreen({
         left={<BackButton />}
         right={
           <>
-            <IconButton
-              icon={Share}
-              label="Share as PDF"
-              size={22}
-              onPress={() => actions.shareScan(scan)}
-            />
+            <IconButton icon={Share} label="Share as PDF" onPress={() => actions.shareScan(scan)} />
             <IconButton icon={Ellipsis} label="More" onPress={() => actions.openMenu(scan)} />
           </>
         }
       />
       <ScanPageGrid scan={scan} />
-      <ScanBottomBar
-        scan={scan}
-        onAddPage={() => navigation.navigate('Scanner', { scanId: scan.id })}
-      >
-        <Button
-          label="Print"
-          icon={Printer}
-          onPress={() => actions.printScan(scan)}
-          className="flex-1"
+      <BottomBar isRaised>
+        <ScanButtonRow
+          scan={scan}
+          onAddPage={() => navigation.navigate('Scanner', { scanId: scan.id })}
+          primary={{ label: 'Print', icon: Printer, onPress: () => actions.printScan(scan) }}
         />
-      </ScanBottomBar>
+      </BottomBar>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { BackButton } from '@/components/common/BackButton';
 import { FloatingButton } from '@/components/common/FloatingButton';
@@ -25,14 +24,13 @@ export function ScansScreen({ navigation }: ScreenProps<'Scans'>): ReactElement 
       {scans.length === 0 ? (
         <StateView
           icon={ScanLine}
+          tone="accent"
           title="No scans — tap Scan"
           message="Scan letters, forms and ID cards with the camera. They stay on this device."
         />
       ) : (
         <>
-          <View className="px-4 pb-1.5 pt-1">
-            <SearchField label="Search scans" value={query} onChange={setQuery} />
-          </View>
+          <SearchField label="Search scans" value={query} onChange={setQuery} />
           {matchingScans.length > 0 ? (
             <ScanGrid scans={matchingScans} />
           ) : (

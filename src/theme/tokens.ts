@@ -4,6 +4,7 @@ const LIGHT_COLORS = {
   background: '#f4f4f5',
   card: '#ffffff',
   control: '#ececef',
+  'secondary-fill': '#e6e6ea',
   segment: '#ffffff',
   preview: '#e4e4e8',
   border: '#e4e4e7',
@@ -35,6 +36,7 @@ const DARK_COLORS: ThemeColors = {
   background: '#161618',
   card: '#242427',
   control: '#333337',
+  'secondary-fill': '#333337',
   segment: '#55555b',
   preview: '#0e0e10',
   border: '#37373b',
@@ -66,6 +68,9 @@ export const TYPE_SCALE = {
   heading: { fontSize: 24, lineHeight: 30 },
   display: { fontSize: 30, lineHeight: 36 },
 };
+
+/** How far text follows the system font scale. `compact` is for text that cannot scroll away. */
+export const MAX_FONT_SCALES = { content: 2, compact: 1.3 };
 
 export const RADII = { card: 16, button: 14, control: 10 };
 

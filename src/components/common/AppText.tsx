@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { useMaxFontScale } from './CompactTextView';
 
 const VARIANT_CLASSES = {
   caption: 'text-caption',
@@ -27,9 +28,6 @@ const TONE_CLASSES = {
 /** A colour for text and icons. */
 export type Tone = keyof typeof TONE_CLASSES;
 
-/** The layouts hold up to this font scale. */
-export const MAX_FONT_SCALE = 2;
-
 interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
@@ -44,7 +42,7 @@ export function AppText({
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={useMaxFontScale()}
       {...textProps}
     />
   );

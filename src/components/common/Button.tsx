@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { useTheme } from '@/theme/ThemeScope';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,11 +9,11 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { className: 'bg-accent-fill', tone: 'white' },
-  secondary: { className: 'bg-control', tone: 'foreground' },
+  secondary: { className: 'bg-secondary-fill', tone: 'foreground' },
   destructive: { className: 'bg-error-tint', tone: 'error' },
 } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -33,6 +34,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const heightClass = useWindowLayout().isCompact ? 'min-h-12' : 'min-h-[52px]';
   const { tone, className: variantClass } = VARIANTS[variant];
   return (
     <Touchable
@@ -40,7 +42,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-button px-4 py-2 ${variantClass} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button px-3 py-2 ${heightClass} ${variantClass} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServices } from '@/services/ServicesContext';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { HapticTouchable } from './HapticTouchable';
 
 interface ChipProps {
   label: string;
@@ -12,17 +11,13 @@ interface ChipProps {
 
 /** One choice in a row of exclusive choices. */
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
-  const { haptics } = useServices();
   const colorClasses = isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-card';
   return (
-    <Touchable
+    <HapticTouchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onPress();
-      }}
+      onPress={onPress}
       className="min-h-11 justify-center"
     >
       <View className={`min-w-11 items-center rounded-full border px-3.5 py-2 ${colorClasses}`}>
@@ -30,6 +25,6 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
           {label}
         </AppText>
       </View>
-    </Touchable>
+    </HapticTouchable>
   );
 }

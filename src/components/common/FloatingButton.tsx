@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { CompactTextView } from './CompactTextView';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -25,9 +26,11 @@ export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): R
       style={{ ...SHADOWS.floating, bottom: insets.bottom + 16 }}
     >
       <Icon icon={icon} tone="white" />
-      <AppText variant="headline" tone="white">
-        {label}
-      </AppText>
+      <CompactTextView>
+        <AppText variant="headline" tone="white">
+          {label}
+        </AppText>
+      </CompactTextView>
     </Touchable>
   );
 }

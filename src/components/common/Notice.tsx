@@ -19,13 +19,13 @@ export function Notice({ message, tone = 'accent', action }: NoticeProps): React
   useAnnouncement(message);
   return (
     <View
-      className={`flex-row items-center gap-2.5 rounded-button pl-3.5 pr-2 ${TINT_CLASSES[tone]}`}
+      className={`flex-row flex-wrap items-center gap-x-2.5 rounded-button pl-3.5 pr-2 ${TINT_CLASSES[tone]}`}
     >
       <Icon icon={tone === 'error' ? CircleAlert : Info} tone={tone} size={18} />
-      <AppText variant="footnote" tone={tone} className="flex-1 py-3 font-medium">
+      <AppText variant="footnote" tone={tone} className="grow basis-32 py-3 font-medium">
         {message}
       </AppText>
-      {action}
+      {action && <View className="ml-auto">{action}</View>}
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function PillButton({
   const backgroundClass = isOnCard ? 'bg-card' : TINT_CLASSES[tone];
   return (
     <Touchable aria-label={label} onPress={onPress} className="min-h-11 shrink justify-center">
-      <View className={`flex-row items-center gap-1.5 rounded-full px-3 py-1.5 ${backgroundClass}`}>
+      <View className={`flex-row items-center gap-1.5 rounded-3xl px-3 py-1.5 ${backgroundClass}`}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
         <AppText variant="footnote" tone={tone} className="shrink font-semibold">
           {label}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { CompactTextView } from './CompactTextView';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -10,8 +11,8 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, left, right }: ScreenHeaderProps): ReactElement {
   return (
-    <View className="min-h-12 flex-row items-center px-1.5">
-      <View className="min-w-[72px] shrink-0 flex-row items-center">{left}</View>
+    <CompactTextView className="min-h-12 flex-row items-center px-1.5">
+      <View className="min-w-16 shrink-0 flex-row items-center">{left}</View>
       <View className="flex-1">
         {title ? (
           <AppText role="heading" variant="headline" numberOfLines={1} className="text-center">
@@ -19,7 +20,7 @@ export function ScreenHeader({ title, left, right }: ScreenHeaderProps): ReactEl
           </AppText>
         ) : null}
       </View>
-      <View className="min-w-[72px] shrink-0 flex-row items-center justify-end">{right}</View>
-    </View>
+      <View className="min-w-16 shrink-0 flex-row items-center justify-end">{right}</View>
+    </CompactTextView>
   );
 }

@@ -14,7 +14,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-border bg-card pl-3.5">
+    <View className="mx-4 mb-1.5 mt-1 flex-row items-center gap-2 rounded-full border border-border bg-card pl-3.5">
       <Icon icon={Search} tone="muted" size={18} />
       <TextField
         role="searchbox"

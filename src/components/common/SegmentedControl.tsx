@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServices } from '@/services/ServicesContext';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SHADOWS } from '@/theme/tokens';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { HapticTouchable } from './HapticTouchable';
 
 export interface Segment<Value> {
   value: Value;
@@ -24,23 +24,24 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { haptics } = useServices();
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row px-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row px-0.5 ${hasLargeText ? 'flex-wrap' : ''}`}
+    >
       {/* The track is shorter than the segments, which keep a 44-point touch target. */}
       <View className="absolute inset-x-0 inset-y-[3px] rounded-control bg-control" />
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
-          <Touchable
+          <HapticTouchable
             key={segment.label}
             role="radio"
             aria-label={segment.label}
             aria-checked={isSelected}
-            onPress={() => {
-              haptics.playEffect('selection');
-              onChange(segment.value);
-            }}
+            onPress={() => onChange(segment.value)}
             className="min-h-11 min-w-11 shrink grow py-[5px]"
           >
             <View
@@ -55,7 +56,7 @@ export function SegmentedControl<Value>({
                 {segment.label}
               </AppText>
             </View>
-          </Touchable>
+          </HapticTouchable>
         );
       })}
     </View>

@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 import type { TintedTone } from './tints';
 
 export interface StateMessageProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   title: string;
   message?: string;
   tone?: TintedTone;
@@ -22,10 +23,16 @@ export function StateMessage({
   tone = 'muted',
   children,
 }: StateMessageProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View className="w-full max-w-sm items-center self-center">
-      <IconBadge icon={icon} tone={tone} size="large" />
-      <AppText role="heading" variant="headline" className="mt-4 text-center">
+    <View className={`w-full items-center self-center ${hasLargeText ? 'max-w-md' : 'max-w-xs'}`}>
+      {/* Large text needs the icon's space to keep the buttons in view. */}
+      {icon && !hasLargeText && (
+        <View className="mb-4">
+          <IconBadge icon={icon} tone={tone} size="large" />
+        </View>
+      )}
+      <AppText role="heading" variant="headline" className="text-center">
         {title}
       </AppText>
       {message ? (
@@ -33,7 +40,7 @@ export function StateMessage({
           {message}
         </AppText>
       ) : null}
-      {children ? <View className="mt-5 min-w-44 gap-3">{children}</View> : null}
+      {children ? <View className="mt-5 min-w-48 gap-3">{children}</View> : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { useTheme } from '@/theme/ThemeScope';
-import { MAX_FONT_SCALE } from './AppText';
+import { useMaxFontScale } from './CompactTextView';
 
 type TextFieldProps = ComponentPropsWithRef<typeof TextInput> & { 'aria-label': string };
 
@@ -14,7 +14,7 @@ export function TextField({ className = '', ...inputProps }: TextFieldProps): Re
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={useMaxFontScale()}
       {...inputProps}
     />
   );

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { PrintJob } from '@/printing/printJob';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -9,9 +10,6 @@ import { Touchable } from '../common/Touchable';
 import { STATUS_LABELS } from './jobLabels';
 import { StatusBadge } from './StatusBadge';
 
-/** Below this window width, at a font scale of 1, the badge goes under the text. */
-const INLINE_BADGE_MIN_WIDTH = 360;
-
 interface JobRowProps {
   job: PrintJob;
   detailLines: string[];
@@ -19,8 +17,7 @@ interface JobRowProps {
 }
 
 export function JobRow({ job, detailLines, onPress }: JobRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= INLINE_BADGE_MIN_WIDTH;
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const lines = job.assets.length === 0 ? [...detailLines, 'Scan deleted'] : detailLines;
   const spokenParts = [job.title, STATUS_LABELS[job.status], ...lines, job.errorMessage];
   return (
@@ -28,7 +25,7 @@ export function JobRow({ job, detailLines, onPress }: JobRowProps): ReactElement
       aria-label={spokenParts.filter(Boolean).join(', ')}
       accessibilityHint="Opens the preview to print again"
       onPress={onPress}
-      className="flex-row items-center gap-3 px-3.5 py-3"
+      className={`flex-row gap-3 px-3.5 py-3 ${isNarrow ? 'items-start' : 'items-center'}`}
     >
       <View className="h-12 w-[38px] items-center justify-center overflow-hidden rounded-md border border-border bg-control">
         {job.thumbnailUri ? (
@@ -38,7 +35,7 @@ export function JobRow({ job, detailLines, onPress }: JobRowProps): ReactElement
         )}
       </View>
       <View className="flex-1">
-        <AppText numberOfLines={1} className="font-semibold">
+        <AppText numberOfLines={hasLargeText ? 2 : 1} className="font-semibold">
           {job.title}
         </AppText>
         {lines.map(line => (
@@ -51,13 +48,13 @@ export function JobRow({ job, detailLines, onPress }: JobRowProps): ReactElement
             {job.errorMessage}
           </AppText>
         ) : null}
-        {!isBadgeInline && (
+        {isNarrow && (
           <View className="mt-1.5 flex-row">
             <StatusBadge status={job.status} />
           </View>
         )}
       </View>
-      {isBadgeInline && <StatusBadge status={job.status} />}
+      {!isNarrow && <StatusBadge status={job.status} />}
     </Touchable>
   );
 }

@@ -19,7 +19,11 @@ export function AllowanceBadge(): ReactElement {
   ) : (
     <PillButton
       icon={Printer}
-      label={`${formatCount(remainingCount, 'free print')} left`}
+      label={
+        remainingCount === 0
+          ? 'No free prints left'
+          : `${formatCount(remainingCount, 'free print')} left`
+      }
       onPress={() => navigation.navigate('Paywall')}
     />
   );

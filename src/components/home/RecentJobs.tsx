@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatRelativeDay, formatTime, getLocalDate } from '@/core/dates';
+import { formatRelativeDay, formatTime, isToday } from '@/core/dates';
 import { formatCount } from '@/core/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalDate } from '@/hooks/useLocalDate';
@@ -23,12 +23,12 @@ export function RecentJobs(): ReactElement {
   const { clock } = useServices();
   const navigation = useAppNavigation();
   const reprintJob = useReprintJob();
-  const today = useLocalDate();
+  // A time becomes "Yesterday" at midnight.
+  useLocalDate();
   const jobs = useStore(useStores().history, state => state.jobs).slice(0, RECENT_JOB_COUNT);
 
   function describeJob({ sheetCount, createdAt }: PrintJob): string {
-    const formatWhen =
-      getLocalDate(clock, new Date(createdAt)) === today ? formatTime : formatRelativeDay;
+    const formatWhen = isToday(clock, createdAt) ? formatTime : formatRelativeDay;
     return `${formatCount(sheetCount, 'sheet')} · ${formatWhen(clock, createdAt)}`;
   }
 
@@ -49,7 +49,7 @@ export function RecentJobs(): ReactElement {
       </View>
       <Card>
         {jobs.length === 0 && (
-          <View className="px-8 py-7">
+          <View className="px-6 py-7">
             <StateMessage
               icon={Printer}
               title="Nothing printed yet"

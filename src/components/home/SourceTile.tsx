@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { CARD_CLASSES } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
@@ -11,6 +12,8 @@ interface SourceTileProps {
   tone: TintedTone;
   title: string;
   subtitle: string;
+  /** Puts the text beside the icon, for a tile that has a row to itself. */
+  isFullWidth: boolean;
   onPress: () => void;
 }
 
@@ -19,6 +22,7 @@ export function SourceTile({
   tone,
   title,
   subtitle,
+  isFullWidth,
   onPress,
 }: SourceTileProps): ReactElement {
   return (
@@ -26,15 +30,15 @@ export function SourceTile({
       aria-label={title}
       accessibilityHint={subtitle}
       onPress={onPress}
-      className={`grow basis-[120px] p-3.5 ${CARD_CLASSES}`}
+      className={`gap-3 py-3.5 pl-3.5 ${isFullWidth ? 'flex-row items-center pr-3.5' : 'flex-1 pr-1'} ${CARD_CLASSES}`}
     >
       <IconBadge icon={icon} tone={tone} />
-      <AppText variant="headline" className="mt-3">
-        {title}
-      </AppText>
-      <AppText variant="footnote" tone="muted">
-        {subtitle}
-      </AppText>
+      <View className="shrink">
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="footnote" tone="muted">
+          {subtitle}
+        </AppText>
+      </View>
     </Touchable>
   );
 }

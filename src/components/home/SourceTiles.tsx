@@ -25,6 +25,7 @@ export function SourceTiles(): ReactElement {
           tone="magenta"
           title="Photos"
           subtitle="From your library"
+          isFullWidth={isSingleColumn}
           onPress={() => startJob('library')}
         />
         <SourceTile
@@ -32,6 +33,7 @@ export function SourceTiles(): ReactElement {
           tone="cyan"
           title="Documents"
           subtitle="PDF, PNG or JPEG"
+          isFullWidth={isSingleColumn}
           onPress={() => startJob('browser')}
         />
       </View>
@@ -41,13 +43,15 @@ export function SourceTiles(): ReactElement {
           tone="accent"
           title="Scan"
           subtitle="With the camera"
+          isFullWidth={isSingleColumn}
           onPress={() => navigation.navigate('Scanner')}
         />
         <SourceTile
           icon={NotebookPen}
           tone="yellow"
           title="Notes"
-          subtitle="Type, paste, import"
+          subtitle="Type or paste"
+          isFullWidth={isSingleColumn}
           onPress={() => navigation.navigate('Notes')}
         />
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { listEncodingChoices } from '@/notes/encodings';
 import type { UnknownEncodingError } from '@/notes/importText';
 import { AppText } from '../common/AppText';
+import { CompactTextView } from '../common/CompactTextView';
 import { Divider } from '../common/Divider';
 import { TextButton } from '../common/TextButton';
 import { Touchable } from '../common/Touchable';
@@ -19,7 +20,7 @@ export function EncodingSheet({ error, onClose }: EncodingSheetProps): ReactElem
   const dismissSheet = (): void => onClose(undefined);
   return (
     <DialogFrame label={error.message} onDismiss={dismissSheet} isSheet>
-      <View className="flex-row items-start gap-2 pb-4 pl-4 pr-2 pt-1.5">
+      <CompactTextView className="flex-row items-start gap-2 pb-4 pl-4 pr-2 pt-1.5">
         <View className="flex-1 gap-1 pt-2.5">
           <AppText role="heading" variant="headline">
             {error.message}
@@ -27,7 +28,7 @@ export function EncodingSheet({ error, onClose }: EncodingSheetProps): ReactElem
           <AppText tone="muted">{error.hint}</AppText>
         </View>
         <TextButton label="Cancel" onPress={dismissSheet} />
-      </View>
+      </CompactTextView>
       {choices.map(({ label, name, sample }) => (
         <View key={label}>
           <Divider />

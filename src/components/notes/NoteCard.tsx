@@ -1,8 +1,7 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatRelativeDay, formatTime, getLocalDate } from '@/core/dates';
+import { formatRelativeDay, formatTime, isToday } from '@/core/dates';
 import { useStores } from '@/hooks/useStores';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { NoteSummary } from '@/notes/note';
@@ -10,7 +9,7 @@ import type { Clock } from '@/services/Clock';
 import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { CARD_CLASSES } from '../common/Card';
-import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { Touchable } from '../common/Touchable';
 
 interface NoteCardProps {
@@ -21,8 +20,7 @@ interface NoteCardProps {
 
 function formatEditTime(clock: Clock, timestamp: string): string {
   const day = formatRelativeDay(clock, timestamp);
-  const isToday = getLocalDate(clock, new Date(timestamp)) === getLocalDate(clock);
-  return isToday ? `${day}, ${formatTime(clock, timestamp)}` : day;
+  return isToday(clock, timestamp) ? `${day}, ${formatTime(clock, timestamp)}` : day;
 }
 
 export function NoteCard({ summary, onOpen, onShowActions }: NoteCardProps): ReactElement {
@@ -52,17 +50,11 @@ export function NoteCard({ summary, onOpen, onShowActions }: NoteCardProps): Rea
           </AppText>
         </View>
         <AppText tone="muted" numberOfLines={2} className="pr-8">
-          {summary.excerpt || 'No more text'}
+          {summary.excerpt || 'No additional text'}
         </AppText>
       </Touchable>
       <View className="absolute bottom-0 right-1">
-        <IconButton
-          icon={Ellipsis}
-          label={`Actions for ${summary.title}`}
-          tone="muted"
-          size={20}
-          onPress={onShowActions}
-        />
+        <MenuButton label={`Actions for ${summary.title}`} onPress={onShowActions} />
       </View>
     </View>
   );

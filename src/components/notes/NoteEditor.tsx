@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Printer from 'lucide-react-native/icons/printer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ import { UNREADABLE_FILE_MESSAGE } from '@/printing/messages';
 import { useServices } from '@/services/ServicesContext';
 import { BackButton } from '../common/BackButton';
 import { BottomBar } from '../common/BottomBar';
-import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { TextButton } from '../common/TextButton';
@@ -25,7 +25,7 @@ import { NoteFields } from './NoteFields';
 
 const MENU_ACTIONS = [
   { value: 'import', label: 'Import .txt', icon: FileInput },
-  { value: 'delete', label: 'Delete note', icon: Trash2, isDestructive: true },
+  { value: 'delete', label: 'Delete note', icon: Trash, isDestructive: true },
 ] as const;
 
 interface NoteEditorProps {
@@ -45,12 +45,10 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
   const isEmpty = isNoteEmpty(note);
 
   const insets = useSafeAreaInsets();
-  const { isShort, hasLargeText } = useWindowLayout();
+  const { isShort } = useWindowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   // The actions move to the header when the text needs their height.
   const hasBottomBar = !isShort && !isKeyboardVisible;
-  // At a large font scale the bar fits one button.
-  const hasImportButton = hasBottomBar && !hasLargeText;
 
   const startPrint = (): void => runAction(NOTE_ACTION_ERROR_MESSAGE, () => printNote(note));
 
@@ -80,11 +78,16 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
         left={<BackButton />}
         right={
           <>
-            {!hasImportButton && (
-              <IconButton icon={FileInput} label="Import .txt" onPress={startImport} />
-            )}
             {!hasBottomBar && (
-              <IconButton icon={Printer} label="Print" isDisabled={isEmpty} onPress={startPrint} />
+              <>
+                <IconButton icon={FileInput} label="Import .txt" onPress={startImport} />
+                <IconButton
+                  icon={Printer}
+                  label="Print"
+                  isDisabled={isEmpty}
+                  onPress={startPrint}
+                />
+              </>
             )}
             <IconButton icon={Ellipsis} label="More actions" onPress={showMenu} />
             {isKeyboardVisible && <TextButton label="Done" onPress={() => Keyboard.dismiss()} />}
@@ -93,25 +96,11 @@ export function NoteEditor({ initialNote, isTruncated }: NoteEditorProps): React
       />
       <NoteFields editor={editor} />
       {hasBottomBar && (
-        <BottomBar className="border-t border-border bg-card">
-          <View className="flex-row gap-3">
-            {hasImportButton && (
-              <Button
-                label="Import .txt"
-                icon={FileInput}
-                variant="secondary"
-                onPress={startImport}
-                className="grow"
-              />
-            )}
-            <Button
-              label="Print"
-              icon={Printer}
-              isDisabled={isEmpty}
-              onPress={startPrint}
-              className="min-w-[42%] grow"
-            />
-          </View>
+        <BottomBar isRaised>
+          <ButtonRow
+            secondary={{ label: 'Import .txt', icon: FileInput, onPress: startImport }}
+            primary={{ label: 'Print', icon: Printer, isDisabled: isEmpty, onPress: startPrint }}
+          />
         </BottomBar>
       )}
     </View>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import type { NoteEditorState } from '@/hooks/useNoteEditor';
 import { getDefaultTitle, isNoteEmpty } from '@/notes/note';
+import { CompactTextView } from '../common/CompactTextView';
 import { TextField } from '../common/TextField';
 import { NoteNotices } from './NoteNotices';
 import { NoteStatusLine } from './NoteStatusLine';
@@ -24,7 +25,7 @@ export function NoteFields({ editor }: { editor: NoteEditorState }): ReactElemen
   return (
     <View className="w-full max-w-readable flex-1 self-center">
       {!isTitleHidden && (
-        <View className="px-5">
+        <CompactTextView className="px-5">
           <NoteTitleField
             title={note.title}
             defaultTitle={getDefaultTitle(note.body)}
@@ -32,7 +33,7 @@ export function NoteFields({ editor }: { editor: NoteEditorState }): ReactElemen
             onSubmit={() => bodyInput.current?.focus()}
           />
           <NoteStatusLine note={note} />
-        </View>
+        </CompactTextView>
       )}
       <NoteNotices editor={editor} />
       {/* It scrolls by itself inside the space above the keyboard, and keeps the caret in view. */}

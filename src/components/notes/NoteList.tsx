@@ -1,5 +1,5 @@
 import Printer from 'lucide-react-native/icons/printer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,7 +16,7 @@ const PREFERRED_CARD_WIDTH = 380;
 
 const CARD_ACTIONS = [
   { value: 'print', label: 'Print', icon: Printer },
-  { value: 'delete', label: 'Delete note', icon: Trash2, isDestructive: true },
+  { value: 'delete', label: 'Delete note', icon: Trash, isDestructive: true },
 ] as const;
 
 export function NoteList({ summaries }: { summaries: NoteSummary[] }): ReactElement {

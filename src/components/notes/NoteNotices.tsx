@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatCount } from '@/core/text';
 import type { NoteEditorState } from '@/hooks/useNoteEditor';
 import { useStores } from '@/hooks/useStores';
 import { MAX_BODY_CHARACTER_COUNT, MAX_TITLE_CHARACTER_COUNT } from '@/notes/noteText';
+import { CompactTextView } from '../common/CompactTextView';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
@@ -22,7 +22,7 @@ export function NoteNotices({ editor }: { editor: NoteEditorState }): ReactEleme
 
   if (!saveError && !truncatedField) return null;
   return (
-    <View className="gap-2 px-4 pt-3">
+    <CompactTextView className="gap-2 px-4 pt-3">
       {saveError && (
         <Notice
           tone="error"
@@ -45,6 +45,6 @@ export function NoteNotices({ editor }: { editor: NoteEditorState }): ReactEleme
           }
         />
       )}
-    </View>
+    </CompactTextView>
   );
 }

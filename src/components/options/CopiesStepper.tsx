@@ -3,11 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_COPIES } from '@/printing/printOptions';
-import { useServices } from '@/services/ServicesContext';
 import { SHADOWS } from '@/theme/tokens';
+import { HapticTouchable } from '../common/HapticTouchable';
 import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
-import { Touchable } from '../common/Touchable';
 
 interface CopiesStepperProps {
   copies: number;
@@ -15,7 +14,6 @@ interface CopiesStepperProps {
 }
 
 export function CopiesStepper({ copies, onChange }: CopiesStepperProps): ReactElement {
-  const { haptics } = useServices();
   // The field can be empty while the user types. It then stands for one copy.
   const [isEmpty, setIsEmpty] = useState(false);
 
@@ -27,18 +25,17 @@ export function CopiesStepper({ copies, onChange }: CopiesStepperProps): ReactEl
 
   function renderStepButton(step: 1 | -1): ReactElement {
     return (
-      <Touchable
+      <HapticTouchable
         aria-label={step > 0 ? 'More copies' : 'Fewer copies'}
         disabled={copies + step < 1 || copies + step > MAX_COPIES}
         onPress={() => {
-          haptics.playEffect('selection');
           setIsEmpty(false);
           onChange(copies + step);
         }}
         className="min-h-11 flex-1 items-center justify-center"
       >
         <Icon icon={step > 0 ? Plus : Minus} size={18} />
-      </Touchable>
+      </HapticTouchable>
     );
   }
 

@@ -34,10 +34,12 @@ export function MoreOptions({ options, onChange, canScale }: MoreOptionsProps): 
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-11 flex-row items-center gap-2"
       >
-        <AppText className="shrink font-medium">More options</AppText>
-        <AppText variant="footnote" tone="muted" className="flex-1 text-right">
-          {summary}
-        </AppText>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText className="font-medium">More options</AppText>
+          <AppText variant="footnote" tone="muted">
+            {summary}
+          </AppText>
+        </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" size={18} />
       </Touchable>
       {isExpanded && (

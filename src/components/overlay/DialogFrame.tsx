@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { Card } from '../common/Card';
 import { FadeInView } from './FadeInView';
 
@@ -13,7 +14,7 @@ interface DialogFrameProps {
   label: string;
   /** Called for Android's Back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
-  /** A sheet sits at the bottom, and a tap outside dismisses it. */
+  /** A tap outside dismisses a sheet. On a phone it sits at the bottom. */
   isSheet?: boolean;
   children: ReactNode;
 }
@@ -25,6 +26,9 @@ export function DialogFrame({
   children,
 }: DialogFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isTablet, isNarrow } = useWindowLayout();
+  const positionClass = isSheet && !isTablet ? 'justify-end' : 'justify-center';
+  const marginClass = isSheet || isNarrow ? 'px-3' : 'px-6';
   useAndroidBack(onDismiss);
   useAnnouncement(label);
   return (
@@ -37,7 +41,7 @@ export function DialogFrame({
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
         <View
           pointerEvents="box-none"
-          className={`flex-1 items-center ${isSheet ? 'justify-end px-3' : 'justify-center px-6'}`}
+          className={`flex-1 items-center ${positionClass} ${marginClass}`}
           style={{
             paddingTop: Math.max(insets.top, EDGE_MARGIN),
             paddingBottom: Math.max(insets.bottom, EDGE_MARGIN),

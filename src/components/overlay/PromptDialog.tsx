@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { TextField } from '../common/TextField';
 import { DialogFrame } from './DialogFrame';
 
@@ -50,10 +50,10 @@ export function PromptDialog({
             className="min-h-12 rounded-control bg-control px-3 py-0 text-headline"
           />
         </View>
-        <View className="flex-row gap-2">
-          <Button label="Cancel" variant="secondary" onPress={dismissDialog} className="flex-1" />
-          <Button label="Save" isDisabled={!trimmedText} onPress={submitText} className="flex-1" />
-        </View>
+        <ButtonRow
+          secondary={{ label: 'Cancel', onPress: dismissDialog }}
+          primary={{ label: 'Save', isDisabled: !trimmedText, onPress: submitText }}
+        />
       </View>
     </DialogFrame>
   );

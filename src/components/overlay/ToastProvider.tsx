@@ -1,11 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SHADOWS } from '@/theme/tokens';
 import { AppText } from '../common/AppText';
+import { CompactTextView } from '../common/CompactTextView';
 import { Icon } from '../common/Icon';
 import { FadeInView } from './FadeInView';
 
@@ -39,15 +40,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           pointerEvents="none"
           style={[styles.position, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}
         >
-          <View
-            className="max-w-md flex-row items-center gap-2.5 rounded-3xl bg-foreground px-4 py-3"
+          <CompactTextView
+            className="max-w-md shrink flex-row items-center gap-2.5 rounded-3xl bg-foreground px-4 py-3"
             style={SHADOWS.floating}
           >
             <Icon icon={toast.isSuccess ? CircleCheck : Info} tone="background" />
             <AppText tone="background" className="shrink font-semibold">
               {toast.message}
             </AppText>
-          </View>
+          </CompactTextView>
         </FadeInView>
       )}
     </ToastContext>

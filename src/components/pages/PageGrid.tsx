@@ -9,11 +9,10 @@ import { PageCell } from './PageCell';
 interface PageGridProps {
   draft: PrintJob;
   sourcePages: SourcePage[];
-  header: ReactElement;
   onChange: (pageChoices: PageChoice[]) => void;
 }
 
-export function PageGrid({ draft, sourcePages, header, onChange }: PageGridProps): ReactElement {
+export function PageGrid({ draft, sourcePages, onChange }: PageGridProps): ReactElement {
   const { haptics } = useServices();
   const resolvedPages = resolvePageChoices(sourcePages, draft.pageChoices);
 
@@ -29,7 +28,6 @@ export function PageGrid({ draft, sourcePages, header, onChange }: PageGridProps
         ...item,
         id: getPageKey(item.page.asset.id, item.page.pageIndex),
       }))}
-      header={header}
       renderTile={({ page, choice }, index, tileWidth) => (
         <PageCell
           page={page}

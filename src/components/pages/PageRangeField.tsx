@@ -33,7 +33,7 @@ export function PageRangeField({ onApply }: PageRangeFieldProps): ReactElement {
         <AppText className="font-medium">Range</AppText>
         <TextField
           aria-label="Page range"
-          placeholder="For example 3-5, 8"
+          placeholder="Such as 3-5, 8"
           value={text}
           onChangeText={nextText => {
             setText(nextText);

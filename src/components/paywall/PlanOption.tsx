@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Plan } from '@/services/BillingService';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -21,6 +22,8 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactElement {
   const { name, billing, period } = PLAN_LABELS[plan.id];
+  const { hasLargeText } = useWindowLayout();
+  const price = <AppText variant="headline">{plan.price}</AppText>;
   const frameClasses = isSelected
     ? 'border-2 border-accent bg-accent-tint p-[15px]'
     : 'border border-border bg-card p-4';
@@ -46,8 +49,9 @@ export function PlanOption({
         <AppText variant="footnote" tone="muted">
           {billing}
         </AppText>
+        {hasLargeText && price}
       </View>
-      <AppText variant="headline">{plan.price}</AppText>
+      {!hasLargeText && price}
     </Touchable>
   );
 }

@@ -12,7 +12,7 @@ export function OptionsScrollView({ children }: { children: ReactNode }): ReactE
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-4 pt-2"
+      contentContainerClassName="px-4 pt-1"
       onContentSizeChange={(width, height) => {
         const previous = contentSize.current;
         if (width === previous.width && height - previous.height >= EXPANSION_MIN_HEIGHT) {

@@ -32,7 +32,7 @@ export function PrintBar({ draft, layout }: PrintBarProps): ReactElement {
   useAnnouncement(sheets);
 
   return (
-    <BottomBar className="-mt-1.5">
+    <BottomBar>
       <Button
         icon={Printer}
         label={sheets ? `Print ${sheets}` : 'Print'}
@@ -42,7 +42,7 @@ export function PrintBar({ draft, layout }: PrintBarProps): ReactElement {
       />
       <AppText variant="footnote" tone="muted" className="text-center">
         {describeAllowance(allowance)}
-        {copies > 1 && '\nCopies are already in the file. Leave the dialog at 1.'}
+        {copies > 1 && '\nCopies are included. Leave the dialog at 1.'}
       </AppText>
     </BottomBar>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, VirtualizedList } from 'react-native';
 import { clampValue, type Size } from '@/core/geometry';
 import { AppText } from '../common/AppText';
+import { CompactTextView } from '../common/CompactTextView';
 import { MeasuredView } from '../common/MeasuredView';
 import {
   getWidestAspectRatio,
@@ -19,7 +20,7 @@ interface SheetCarouselProps extends SheetListProps {
   action: ReactNode;
 }
 
-/** One sheet at a time, for a phone in portrait. Only the sheets near the visible one are mounted. */
+/** One sheet at a time, for a phone. Only the sheets near the visible one are mounted. */
 export function SheetCarousel({ action, ...sheetProps }: SheetCarouselProps): ReactElement {
   const { layout } = sheetProps;
   const sideCount = countSides(layout);
@@ -59,14 +60,14 @@ export function SheetCarousel({ action, ...sheetProps }: SheetCarouselProps): Re
   }
 
   return (
-    <View className="flex-1 pt-1">
+    <CompactTextView className="flex-1 pt-1">
       <MeasuredView>{renderList}</MeasuredView>
-      <View className="-mt-1 flex-row items-center justify-between gap-3 px-4">
+      <View className="-mt-1 flex-row items-center justify-between gap-2 px-4">
         <AppText variant="footnote" tone="muted" className="shrink font-medium">
           {describeSide(layout, clampValue(scrolledIndex, 0, sideCount - 1))}
         </AppText>
         {action}
       </View>
-    </View>
+    </CompactTextView>
   );
 }

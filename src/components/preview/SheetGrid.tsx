@@ -15,7 +15,7 @@ const GRID_PADDING = 16;
 const MIN_COLUMN_WIDTH = 200;
 const CAPTION_HEIGHT = 36;
 
-/** Rows of sheets, for a tablet or a phone in landscape. Only the rows in view are mounted. */
+/** Rows of sheets, for a tablet. Only the rows in view are mounted. */
 export function SheetGrid(sheetProps: SheetListProps): ReactElement {
   const { layout } = sheetProps;
   const sideCount = countSides(layout);

@@ -58,7 +58,7 @@ export function SheetView({ side, color, bounds, zoom }: SheetViewProps): ReactE
       ))}
       <View className="flex-1 items-center justify-center bg-white" style={SHADOWS.paper}>
         {side.placements.length === 0 && (
-          <AppText variant="footnote" style={{ color: COLORS.light.muted }}>
+          <AppText variant="footnote" className="text-center" style={{ color: COLORS.light.muted }}>
             Blank side
           </AppText>
         )}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSheetLayout, useSourcePages } from '@/hooks/useDraft';
+import { useSideInsetStyles } from '@/hooks/useSideInsetStyles';
 import type { PrintJob } from '@/printing/printJob';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
@@ -24,6 +25,7 @@ interface SheetZoomProps {
 export function SheetZoom({ draft, initialSideIndex }: SheetZoomProps): ReactElement {
   const [sideIndex, setSideIndex] = useState(initialSideIndex);
   const layout = useSheetLayout(draft, useSourcePages(draft).value);
+  const { left, right } = useSideInsetStyles();
   const isLastSide = !layout || sideIndex === countSides(layout) - 1;
 
   return (
@@ -32,7 +34,7 @@ export function SheetZoom({ draft, initialSideIndex }: SheetZoomProps): ReactEle
         title={layout && describeSide(layout, sideIndex)}
         left={<BackButton variant="close" />}
       />
-      <View className="flex-1 bg-preview">
+      <View className="flex-1 bg-preview" style={{ ...left, ...right }}>
         <MeasuredView>
           {size =>
             layout && (
@@ -52,7 +54,7 @@ export function SheetZoom({ draft, initialSideIndex }: SheetZoomProps): ReactEle
         </MeasuredView>
       </View>
       <BottomBar>
-        <View className="-mt-2 flex-row items-center">
+        <View className="-mt-1 flex-row items-center">
           <IconButton
             icon={ChevronLeft}
             label="Previous sheet"

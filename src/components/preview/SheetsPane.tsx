@@ -1,7 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { AsyncValue } from '@/hooks/useAsyncValue';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -11,7 +10,6 @@ import type { PrintJob } from '@/printing/printJob';
 import type { SheetLayout } from '@/printing/sheetLayout';
 import { Button } from '../common/Button';
 import { LoadingView } from '../common/LoadingView';
-import { Notice } from '../common/Notice';
 import { StateView } from '../common/StateView';
 import { SheetCarousel } from './SheetCarousel';
 import { SheetGrid } from './SheetGrid';
@@ -31,12 +29,12 @@ export function SheetsPane({
   pagesButton,
 }: SheetsPaneProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isWide } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const draftId = draft.id;
 
   if (sourcePages.error) {
     return (
-      <StateView icon={FileX} tone="error" title={RENDER_FAILED_MESSAGE}>
+      <StateView isInPane icon={FileX} tone="error" title={RENDER_FAILED_MESSAGE}>
         <Button label="Try again" onPress={sourcePages.retry} />
       </StateView>
     );
@@ -44,7 +42,7 @@ export function SheetsPane({
   if (!layout) return <LoadingView label="Laying out the pages…" />;
   if (layout.pageCount === 0) {
     return (
-      <StateView icon={LayoutGrid} tone="accent" title="No pages are selected">
+      <StateView isInPane icon={LayoutGrid} tone="accent" title="No pages are selected">
         <Button label="Choose pages" onPress={() => navigation.navigate('Pages', { draftId })} />
       </StateView>
     );
@@ -55,21 +53,9 @@ export function SheetsPane({
     color: draft.options.color,
     onOpenSide: (sideIndex: number) => navigation.navigate('SheetZoom', { draftId, sideIndex }),
   };
-  const hasCroppedPage = layout.sides.some(side =>
-    side.placements.some(({ isCropped }) => isCropped),
-  );
-  return (
-    <>
-      {hasCroppedPage && (
-        <View className="px-4 pt-2">
-          <Notice tone="yellow" message="Faded edges will be cut off" />
-        </View>
-      )}
-      {isWide ? (
-        <SheetGrid {...sheetProps} />
-      ) : (
-        <SheetCarousel {...sheetProps} action={pagesButton} />
-      )}
-    </>
+  return isTablet ? (
+    <SheetGrid {...sheetProps} />
+  ) : (
+    <SheetCarousel {...sheetProps} action={pagesButton} />
   );
 }

@@ -30,7 +30,7 @@ export function CameraMessage({ camera, onAddPhotos }: CameraMessageProps): Reac
     case 'ready':
       return null;
     case 'starting':
-      return camera.isMounted ? <LoadingView label="Starting the camera" /> : null;
+      return camera.isMounted ? <LoadingView label="Starting the camera…" /> : null;
     case 'asking':
       return <StateView icon={Camera} title="Allow camera access" message={PRIVACY_MESSAGE} />;
     case 'denied':

@@ -6,14 +6,13 @@ import type { ScanSession } from '@/hooks/scans/useScanSession';
 import { ID_CARD_SIZE } from '@/scanning/idCard';
 import { createPageLimitError } from '@/scanning/scanDoc';
 import { AppText } from '../common/AppText';
+import { CompactTextView } from '../common/CompactTextView';
 import { MeasuredView } from '../common/MeasuredView';
 import { Notice } from '../common/Notice';
 
 const PORTRAIT_PHOTO_SHAPE = { width: 3, height: 4 };
 /** The share of the photo's width that the card frame spans. Most cameras cannot focus any closer. */
 const CARD_FRAME_SHARE = 0.8;
-/** Larger advice would cover the page. */
-const MAX_ADVICE_SCALE = 1.4;
 
 function getAdvice({ kind, pageIndex, remainingPageCount, isBatch }: ScanSession): string {
   if (remainingPageCount <= 0) return createPageLimitError(kind).message;
@@ -31,7 +30,7 @@ interface CaptureGuideProps {
 /** What is drawn over the live view: the card frame, and advice or the last capture's error. */
 export function CaptureGuide({ session, capture }: CaptureGuideProps): ReactElement {
   return (
-    <View
+    <CompactTextView
       className={`flex-1 justify-end px-4 pb-6 ${capture.isCapturing ? 'bg-black/40' : 'bg-transparent'}`}
     >
       {session.kind === 'idCard' && <CardFrame />}
@@ -44,17 +43,12 @@ export function CaptureGuide({ session, capture }: CaptureGuideProps): ReactElem
         </View>
       ) : (
         <View className="self-center rounded-2xl bg-black/70 px-3.5 py-1.5">
-          <AppText
-            variant="footnote"
-            tone="white"
-            maxFontSizeMultiplier={MAX_ADVICE_SCALE}
-            className="text-center font-semibold"
-          >
+          <AppText variant="footnote" tone="white" className="text-center font-semibold">
             {capture.isCapturing ? 'Saving…' : getAdvice(session)}
           </AppText>
         </View>
       )}
-    </View>
+    </CompactTextView>
   );
 }
 

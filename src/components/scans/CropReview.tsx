@@ -6,7 +6,7 @@ import type { ScanDestination } from '@/navigation/routes';
 import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
-import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { TileGrid } from '../common/TileGrid';
 import { ReviewTile } from './ReviewTile';
 import { StraightenRow } from './StraightenRow';
@@ -40,23 +40,19 @@ export function CropReview({ scan, destination }: CropReviewProps): ReactElement
           />
         )}
       />
-      <BottomBar>
-        <View className="flex-row gap-3">
-          {review.hasUnreviewedPages && (
-            <Button
-              label="Don’t crop"
-              variant="secondary"
-              onPress={review.keepWholePhotos}
-              className="flex-1"
-            />
-          )}
-          <Button
-            label={review.hasUnreviewedPages ? 'Crop all' : 'Continue'}
-            isBusy={review.isDetecting}
-            onPress={review.acceptCrops}
-            className="flex-1"
-          />
-        </View>
+      <BottomBar isRaised>
+        <ButtonRow
+          secondary={
+            review.hasUnreviewedPages
+              ? { label: 'Don’t crop', onPress: review.keepWholePhotos }
+              : undefined
+          }
+          primary={{
+            label: review.hasUnreviewedPages ? 'Crop all' : 'Continue',
+            isBusy: review.isDetecting,
+            onPress: review.acceptCrops,
+          }}
+        />
       </BottomBar>
     </>
   );

@@ -1,6 +1,6 @@
 import CopyCheck from 'lucide-react-native/icons/copy-check';
-import Maximize from 'lucide-react-native/icons/maximize';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { toSize } from '@/core/pixelSize';
@@ -65,7 +65,7 @@ export function EditorHints({
       )}
       {isCropping && !isWholeImage(edit.quad) && (
         <PillButton
-          icon={Maximize}
+          icon={Undo2}
           tone="muted"
           label="Reset"
           onPress={() => editor.changeEdit({ quad: FULL_QUAD })}

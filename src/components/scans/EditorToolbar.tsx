@@ -1,3 +1,4 @@
+import Blend from 'lucide-react-native/icons/blend';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -8,10 +9,20 @@ import type { EditorTools } from '@/hooks/scans/useEditorTools';
 import { ToolButton } from './ToolButton';
 import { ToolRow } from './ToolRow';
 
-export function EditorToolbar({ tools }: { tools: EditorTools }): ReactElement {
+interface EditorToolbarProps {
+  tools: EditorTools;
+  /** Replaces the Crop switch with a button that ends cropping and so shows the filters. */
+  areFiltersHidden: boolean;
+}
+
+export function EditorToolbar({ tools, areFiltersHidden }: EditorToolbarProps): ReactElement {
   return (
     <ToolRow>
-      <ToolButton icon={Crop} label="Crop" isOn={tools.isCropping} onPress={tools.toggleCrop} />
+      {areFiltersHidden ? (
+        <ToolButton icon={Blend} label="Filters" onPress={tools.toggleCrop} />
+      ) : (
+        <ToolButton icon={Crop} label="Crop" isOn={tools.isCropping} onPress={tools.toggleCrop} />
+      )}
       <ToolButton
         icon={Scan}
         label="Straighten"

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Rotation, Size } from '@/core/geometry';
 import { useEditedImage } from '@/hooks/scans/useEditedImage';
 import type { PageEditor } from '@/hooks/scans/usePageEditor';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SCAN_FILTERS, type ScanFilter } from '@/scanning/pageEdit';
 import { UNEDITED } from '@/scanning/scanDoc';
 import type { StoragePath } from '@/services/FileStorage';
-import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { HapticTouchable } from '../common/HapticTouchable';
 import { RotatedImage } from './RotatedImage';
 import { ToolRow } from './ToolRow';
 
@@ -24,7 +24,6 @@ const THUMBNAIL_LONG_EDGE_PX = 360;
 const THUMBNAIL_SIZE: Size = { width: 54, height: 64 };
 /** For a small phone, where the page needs the space. */
 const COMPACT_THUMBNAIL_SIZE: Size = { width: 44, height: 40 };
-const COMPACT_MAX_WINDOW_HEIGHT = 700;
 
 /** Crops the page once, and shows that small image under each filter. */
 export function FilterStrip({
@@ -68,23 +67,19 @@ function FilterChoice({
   isSelected,
   onSelect,
 }: FilterChoiceProps): ReactElement {
-  const { haptics } = useServices();
   const { value: image } = useEditedImage(
     croppedPath,
     { ...UNEDITED, filter },
     THUMBNAIL_LONG_EDGE_PX,
   );
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_WINDOW_HEIGHT;
+  const { isCompact } = useWindowLayout();
   const size = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   return (
-    <Touchable
+    <HapticTouchable
       role="radio"
       aria-label={FILTER_LABELS[filter]}
       aria-checked={isSelected}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onSelect(filter);
-      }}
+      onPress={() => onSelect(filter)}
       className="grow items-center gap-1 px-0.5 py-1"
     >
       <View
@@ -99,6 +94,6 @@ function FilterChoice({
       <AppText variant="caption" tone={isSelected ? 'accent' : 'muted'} className="font-medium">
         {FILTER_LABELS[filter]}
       </AppText>
-    </Touchable>
+    </HapticTouchable>
   );
 }

@@ -1,6 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PageActions } from '@/hooks/scans/usePageActions';
@@ -8,8 +7,9 @@ import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { Touchable } from '../common/Touchable';
-import { PageThumbnail } from './PageThumbnail';
+import { ScanThumbnail } from './ScanThumbnail';
 
 /** Shows a portrait page nearly as wide as its card. */
 const THUMBNAIL_HEIGHT_RATIO = 1.25;
@@ -38,7 +38,7 @@ export function PageCard({
         onPress={() => actions.editPage(pageIndex)}
         onLongPress={() => actions.openMenu(pageIndex)}
       >
-        <PageThumbnail
+        <ScanThumbnail
           page={scan.pages[pageIndex]}
           bounds={{ width, height: width * THUMBNAIL_HEIGHT_RATIO }}
         />
@@ -64,11 +64,8 @@ export function PageCard({
       ) : (
         <View className="flex-row items-center pl-3">
           <AppText className="flex-1 font-semibold">{name}</AppText>
-          <IconButton
-            icon={Ellipsis}
+          <MenuButton
             label={`More for ${objectName}`}
-            tone="muted"
-            size={20}
             onPress={() => actions.openMenu(pageIndex)}
           />
         </View>

@@ -35,12 +35,12 @@ export function ResultStage({ page, edit, bounds }: ResultStageProps): ReactElem
   if (error) {
     const { message, hint } = toUserError(error, 'This page could not be shown');
     return (
-      <StateView icon={ImageOff} title={message} message={hint}>
+      <StateView isInPane icon={ImageOff} tone="error" title={message} message={hint}>
         <Button label="Try again" variant="secondary" onPress={retry} />
       </StateView>
     );
   }
-  if (!image) return <LoadingView label="Preparing the page" />;
+  if (!image) return <LoadingView label="Preparing the page…" />;
 
   const size = fitSize(rotateSize(toSize(image), edit.rotation), {
     width: bounds.width - 2 * MARGIN,

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatRelativeDay } from '@/core/dates';
@@ -8,9 +7,9 @@ import type { Clock } from '@/services/Clock';
 import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
+import { MenuButton } from '../common/MenuButton';
 import { Touchable } from '../common/Touchable';
-import { PageThumbnail } from './PageThumbnail';
+import { ScanThumbnail } from './ScanThumbnail';
 
 /** Returns text such as "2 pages · Today". */
 export function describeScan(clock: Clock, scan: ScanDoc): string {
@@ -34,7 +33,7 @@ export function ScanCard({ scan, width, onOpen, onOpenMenu }: ScanCardProps): Re
         onLongPress={onOpenMenu}
         className="grow"
       >
-        <PageThumbnail page={scan.pages[0]} bounds={{ width, height: width }} />
+        <ScanThumbnail page={scan.pages[0]} bounds={{ width, height: width }} />
         <View className="grow justify-between px-3 py-2.5">
           <AppText numberOfLines={2} className="font-semibold">
             {scan.title}
@@ -45,13 +44,7 @@ export function ScanCard({ scan, width, onOpen, onOpenMenu }: ScanCardProps): Re
         </View>
       </Touchable>
       <View className="absolute -bottom-0.5 -right-0.5">
-        <IconButton
-          icon={Ellipsis}
-          label={`More for ${scan.title}`}
-          tone="muted"
-          size={20}
-          onPress={onOpenMenu}
-        />
+        <MenuButton label={`More for ${scan.title}`} onPress={onOpenMenu} />
       </View>
     </Card>
   );

@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatPageName, type ScanDoc } from '@/scanning/scanDoc';
 import { BackButton } from '../common/BackButton';
-import { Button } from '../common/Button';
+import { BottomBar } from '../common/BottomBar';
 import { MeasuredView } from '../common/MeasuredView';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { TextButton } from '../common/TextButton';
@@ -17,7 +17,7 @@ import { EditorToolbar } from './EditorToolbar';
 import { FilterStrip } from './FilterStrip';
 import { PageStepper } from './PageStepper';
 import { ResultStage } from './ResultStage';
-import { ScanBottomBar } from './ScanBottomBar';
+import { ScanButtonRow } from './ScanButtonRow';
 import { StageLayout } from './StageLayout';
 
 interface ScanEditorProps {
@@ -31,8 +31,9 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
   const tools = useEditorTools(scan, pageIndex, editor);
   const exits = useEditorExits(scan.id, editor);
   const { page, edit } = editor;
-  const { isWide, isShort } = useWindowLayout();
-  const isTablet = isWide && !isShort;
+  const { isTablet, isCompact, isShort } = useWindowLayout();
+  // A small phone in portrait gives the filters' space to the photo while it is being cropped.
+  const areFiltersHidden = tools.isCropping && isCompact && !isShort;
 
   const pageName = formatPageName(scan.kind, pageIndex);
   const title = scan.kind === 'idCard' ? pageName : `${pageName} of ${scan.pages.length}`;
@@ -78,12 +79,18 @@ export function ScanEditor({ scan, pageIndex, onPageChange }: ScanEditorProps): 
             onStraighten={tools.toggleStraighten}
           />
         </PageStepper>
-        <FilterStrip key={page.id} editor={editor} onSelect={tools.selectFilter} />
-        <EditorToolbar tools={tools} />
+        {!areFiltersHidden && (
+          <FilterStrip key={page.id} editor={editor} onSelect={tools.selectFilter} />
+        )}
+        <EditorToolbar tools={tools} areFiltersHidden={areFiltersHidden} />
       </ScrollView>
-      <ScanBottomBar scan={scan} onAddPage={exits.saveAndAddPage}>
-        <Button label="Done" onPress={exits.saveAndPrint} className="flex-1" />
-      </ScanBottomBar>
+      <BottomBar>
+        <ScanButtonRow
+          scan={scan}
+          onAddPage={exits.saveAndAddPage}
+          primary={{ label: 'Done', onPress: exits.saveAndPrint }}
+        />
+      </BottomBar>
     </>
   );
   return <StageLayout header={header} stage={stage} controls={controls} />;

@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { listUnreviewedPages, type ScanDoc } from '@/scanning/scanDoc';
 import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
+import { CompactTextView } from '../common/CompactTextView';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import { TextButton } from '../common/TextButton';
@@ -30,7 +31,7 @@ export function ScanPageGrid({ scan }: { scan: ScanDoc }): ReactElement {
 
   const header = (
     <View className="gap-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <CompactTextView className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText tone="muted">{describeScan(clock, scan)}</AppText>
         {canReorder && (
           <PillButton
@@ -39,7 +40,7 @@ export function ScanPageGrid({ scan }: { scan: ScanDoc }): ReactElement {
             onPress={() => setIsReorderChosen(!isReordering)}
           />
         )}
-      </View>
+      </CompactTextView>
       {unreviewedCount > 0 && (
         <Notice
           message={`${formatCount(unreviewedCount, 'page is', 'pages are')} not cropped yet`}

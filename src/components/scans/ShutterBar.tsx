@@ -9,9 +9,6 @@ import { AppText } from '../common/AppText';
 import { StoredImage } from '../common/StoredImage';
 import { Touchable } from '../common/Touchable';
 
-/** The shutter leaves little room beside it, so these labels scale less than other text. */
-const MAX_LABEL_SCALE = 1.4;
-
 interface ShutterBarProps {
   /** Undefined hides the last page and Done. */
   scan: ScanDoc | undefined;
@@ -44,7 +41,7 @@ export function ShutterBar({ scan, canCapture, isBusy, onCapture }: ShutterBarPr
             onPress={() => finishScan(scan.id, 'print')}
             className="min-h-11 justify-center rounded-full bg-accent-fill px-5"
           >
-            <AppText tone="white" maxFontSizeMultiplier={MAX_LABEL_SCALE} className="font-semibold">
+            <AppText tone="white" className="font-semibold">
               Done
             </AppText>
           </Touchable>
@@ -79,7 +76,7 @@ function LastPageButton({
         <AppText
           variant="caption"
           tone="white"
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+
           className="font-bold"
         >
           {scan.pages.length}

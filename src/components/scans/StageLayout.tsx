@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSideInsetStyles } from '@/hooks/useSideInsetStyles';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { CompactTextView } from '../common/CompactTextView';
 
 interface StageLayoutProps {
   header: ReactNode;
@@ -15,6 +17,7 @@ export function StageLayout({ header, stage, controls }: StageLayoutProps): Reac
   const { width, height } = useWindowDimensions();
   const { isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const insetStyles = useSideInsetStyles();
   const isSideBySide = !!controls && width > height;
   // A phone in landscape gives the stage its full height.
   const isHeaderAtSide = isSideBySide && isShort;
@@ -25,13 +28,13 @@ export function StageLayout({ header, stage, controls }: StageLayoutProps): Reac
       <View className={`flex-1 ${isSideBySide ? 'flex-row' : 'flex-col'}`}>
         <View
           className={`min-h-44 flex-1 ${controls ? 'bg-preview' : 'bg-background'}`}
-          style={{ paddingBottom: isSideBySide ? insets.bottom : 0 }}
+          style={isSideBySide ? { ...insetStyles.left, paddingBottom: insets.bottom } : undefined}
         >
           <View className="flex-1">{stage}</View>
         </View>
         <View className={isSideBySide ? sidePanelClasses : 'shrink'}>
           {isHeaderAtSide && header}
-          <View className="shrink grow justify-center">{controls}</View>
+          <CompactTextView className="shrink grow justify-center">{controls}</CompactTextView>
         </View>
       </View>
     </View>

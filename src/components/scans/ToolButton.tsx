@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
+import { HapticTouchable } from '../common/HapticTouchable';
 import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
 
 interface ToolButtonProps {
   icon: LucideIcon;
@@ -22,18 +21,14 @@ export function ToolButton({
   isOn,
   isDisabled,
 }: ToolButtonProps): ReactElement {
-  const { haptics } = useServices();
   const isSwitch = isOn !== undefined;
   return (
-    <Touchable
+    <HapticTouchable
       role={isSwitch ? 'switch' : 'button'}
       aria-label={label}
       aria-checked={isOn}
       disabled={isDisabled}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onPress();
-      }}
+      onPress={onPress}
       className="min-w-14 grow items-center gap-0.5 px-0.5 py-1"
     >
       <View
@@ -44,6 +39,6 @@ export function ToolButton({
       <AppText variant="caption" tone={isOn ? 'accent' : 'muted'} className="font-medium">
         {label}
       </AppText>
-    </Touchable>
+    </HapticTouchable>
   );
 }

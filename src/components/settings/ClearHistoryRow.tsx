@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -13,10 +13,10 @@ export function ClearHistoryRow(): ReactElement {
 
   async function confirmAndClear(): Promise<void> {
     const isConfirmed = await confirmAction({
-      icon: Trash2,
+      icon: Trash,
       title: 'Clear history?',
       message:
-        'Past prints and Platen’s copies of their files are removed. Your scans and notes stay.',
+        'This removes your past prints and Platen’s copies of their files. Your scans and notes are kept.',
       confirmLabel: 'Clear history',
       isDestructive: true,
     });
@@ -27,7 +27,7 @@ export function ClearHistoryRow(): ReactElement {
 
   return (
     <ListRow
-      icon={Trash2}
+      icon={Trash}
       label="Clear history"
       isDestructive
       isDisabled={jobs.length === 0}

@@ -10,6 +10,7 @@ import { useAllowance } from '@/hooks/useAllowance';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useStores } from '@/hooks/useStores';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Clock } from '@/services/Clock';
 import { useServices } from '@/services/ServicesContext';
 import { AppText } from '../common/AppText';
@@ -28,16 +29,19 @@ export function SubscriptionCard(): ReactElement {
   const navigation = useAppNavigation();
   const { runAction } = useDialogs();
   const { isPremium, remainingCount } = useAllowance();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const entitlement = useStore(useStores().entitlement, state => state.entitlement);
   return (
     <Card className="flex-row flex-wrap items-center gap-x-3 p-3.5">
-      <IconBadge icon={isPremium ? Crown : Printer} tone={isPremium ? 'yellow' : 'accent'} />
-      <View className="grow basis-24">
+      {!isNarrow && !hasLargeText && (
+        <IconBadge icon={isPremium ? Crown : Printer} tone={isPremium ? 'yellow' : 'accent'} />
+      )}
+      <View className={`grow ${hasLargeText ? 'basis-full pb-2' : 'basis-24'}`}>
         <AppText variant="headline">{isPremium ? 'Premium' : 'Free plan'}</AppText>
         <AppText variant="footnote" tone="muted">
           {isPremium && entitlement
             ? describeSubscription(clock, entitlement)
-            : `${formatCount(remainingCount, 'print')} left today`}
+            : `${remainingCount === 0 ? 'No prints' : formatCount(remainingCount, 'print')} left today`}
         </AppText>
       </View>
       {isPremium ? (

@@ -10,7 +10,7 @@ import { StoredImage } from '../common/StoredImage';
 const MARGIN = 12;
 
 /** The whole edited page, centred on the preview background. */
-export function PageThumbnail({ page, bounds }: { page: ScanPage; bounds: Size }): ReactElement {
+export function ScanThumbnail({ page, bounds }: { page: ScanPage; bounds: Size }): ReactElement {
   const size = fitSize(toSize(page.thumbnailSize), {
     width: bounds.width - 2 * MARGIN,
     height: bounds.height - 2 * MARGIN,
