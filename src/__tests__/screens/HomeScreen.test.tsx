@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import { MS_PER_DAY } from '@/core/dates';
 import { createNodeServices } from '../../../dev/node/createNodeServices';
@@ -67,8 +67,8 @@ it('offers Open Settings when photo access is denied', async () => {
 it('opens the good file and names the bad one', async () => {
   const services = await renderApp();
   services.documentPicker.queueFiles([
-    await createSampleFile('Corrupt.pdf'),
-    await createSampleFile('Itinerary.pdf'),
+    await act(() => createSampleFile('Corrupt.pdf')),
+    await act(() => createSampleFile('Itinerary.pdf')),
   ]);
   await pressControl('Documents');
   await findText('Corrupt.pdf: File could not be read');

@@ -36,7 +36,7 @@ async function typeText(text: string, label = 'Note text'): Promise<void> {
 }
 
 async function readStoredBodies(): Promise<string[]> {
-  return (await readStoredNotes(services)).map(note => note.body);
+  return (await act(() => readStoredNotes(services))).map(note => note.body);
 }
 
 function failWrites(): jest.SpyInstance {
@@ -146,7 +146,7 @@ describe('editing', () => {
   });
 
   it('adds an imported file after the existing text', async () => {
-    services.documentPicker.queueFiles([await writeIncomingFile('more.txt', 'Tickets')]);
+    services.documentPicker.queueFiles([await act(() => writeIncomingFile('more.txt', 'Tickets'))]);
     await openNote();
     await pressControl('Import .txt');
 

@@ -21,7 +21,7 @@ async function openNotes(notes = [CAKE_NOTE, PACKING_NOTE]): Promise<void> {
 }
 
 async function importContent(content: Uint8Array | string): Promise<void> {
-  services.documentPicker.queueFiles([await writeIncomingFile('list.txt', content)]);
+  services.documentPicker.queueFiles([await act(() => writeIncomingFile('list.txt', content))]);
   await pressControl('Import .txt');
 }
 
@@ -52,7 +52,7 @@ describe('the list', () => {
     await pressControl('Delete');
 
     await waitFor(() => expect(screen.queryByText('Cake')).toBeNull(), WAIT_OPTIONS);
-    expect(await readStoredNotes(services)).toEqual([PACKING_NOTE]);
+    expect(await act(() => readStoredNotes(services))).toEqual([PACKING_NOTE]);
   });
 
   it('keeps a note when the confirmation is cancelled', async () => {
@@ -61,7 +61,7 @@ describe('the list', () => {
     await pressControl('Delete note');
     await pressControl('Cancel');
 
-    expect(await readStoredNotes(services)).toEqual([CAKE_NOTE]);
+    expect(await act(() => readStoredNotes(services))).toEqual([CAKE_NOTE]);
   });
 
   it('prints a note without opening it', async () => {
@@ -105,7 +105,7 @@ describe('import', () => {
     await importContent('Shopping\r\nTea');
 
     expect(await findControl('Note text')).toHaveDisplayValue('Shopping\nTea');
-    expect(await readStoredNotes(services)).toMatchObject([{ body: 'Shopping\nTea' }]);
+    expect(await act(() => readStoredNotes(services))).toMatchObject([{ body: 'Shopping\nTea' }]);
   });
 
   it('decodes a legacy file in the encoding that the user picks', async () => {
@@ -121,7 +121,7 @@ describe('import', () => {
     await importContent(createSinglebyteEncoder('windows-1252')('Crème'));
     await pressControl('Cancel');
 
-    expect(await readStoredNotes(services)).toEqual([]);
+    expect(await act(() => readStoredNotes(services))).toEqual([]);
   });
 
   it('explains an empty file', async () => {
@@ -143,6 +143,6 @@ describe('import', () => {
     await act(async () => services.shareReceiver.deliverShare({ type: 'text', text: 'A\r\nB' }));
 
     expect(await findControl('Note text')).toHaveDisplayValue('A\nB');
-    expect(await readStoredNotes(services)).toMatchObject([{ body: 'A\nB' }]);
+    expect(await act(() => readStoredNotes(services))).toMatchObject([{ body: 'A\nB' }]);
   });
 });

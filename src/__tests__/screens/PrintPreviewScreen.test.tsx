@@ -15,7 +15,7 @@ import {
 
 async function openItinerary(): Promise<NodeServices> {
   const services = await renderApp();
-  services.documentPicker.queueFiles([await createSampleFile('Itinerary.pdf')]);
+  services.documentPicker.queueFiles([await act(() => createSampleFile('Itinerary.pdf'))]);
   await pressControl('Documents');
   await findControl('Print 2 sheets');
   return services;
@@ -146,7 +146,7 @@ it('deletes added files that the picker delivers after it has closed', async () 
   await pressControl('Photos');
   await pressControl('Done');
   await pressControl('Back');
-  const file = await createSampleFile('Sunset.jpg');
+  const file = await act(() => createSampleFile('Sunset.jpg'));
   await act(async () => deliverFiles([file]));
 
   await waitFor(() => expect(services.fileStorage.releasedFiles).toContain(file), WAIT_OPTIONS);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FULL_QUAD } from '@/scanning/pageEdit';
 import { createNodeServices, type NodeServices } from '../../../dev/node/createNodeServices';
 import { writeIncomingFile } from '../support/files';
@@ -49,7 +49,10 @@ describe('without a live view', () => {
 
   it('makes a scan from library photos when there is no camera', async () => {
     services.camera.status = { state: 'unavailable' };
-    services.photoPicker.queueFiles([await createPhoto(), await createPhoto()]);
+    services.photoPicker.queueFiles([
+      await act(() => createPhoto()),
+      await act(() => createPhoto()),
+    ]);
     await openScanner(services);
 
     await pressControl('Choose photos');
@@ -124,8 +127,8 @@ describe('the camera', () => {
 
   it('names a bad library photo and keeps the others', async () => {
     services.photoPicker.queueFiles([
-      await writeIncomingFile('blank.jpg', ''),
-      await createPhoto(),
+      await act(() => writeIncomingFile('blank.jpg', '')),
+      await act(() => createPhoto()),
     ]);
 
     await pressControl('Photos');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createJobRecord, launchWithJobs, type HeadlessApp } from '../support/printJobs';
 import {
@@ -32,14 +32,14 @@ it('clears History after confirmation', async () => {
   await findText('Clear history?');
   fireEvent.press(screen.getByRole('button', { name: 'Clear history' }));
   await findText('History cleared');
-  expect(await services.keyValueStorage.getAllKeys()).not.toContain('job/job');
+  expect(await act(() => services.keyValueStorage.getAllKeys())).not.toContain('job/job');
 });
 
 it('keeps History when the confirmation is cancelled', async () => {
   const services = await openSettings();
   await pressControl('Clear history');
   await pressControl('Cancel');
-  expect(await services.keyValueStorage.getAllKeys()).toContain('job/job');
+  expect(await act(() => services.keyValueStorage.getAllKeys())).toContain('job/job');
 });
 
 it('applies the dark appearance', async () => {

@@ -16,7 +16,7 @@ async function shareSample(
   sampleName: SampleName,
   name: string = sampleName,
 ): Promise<void> {
-  const file = { ...(await createSampleFile(sampleName)), name };
+  const file = { ...(await act(() => createSampleFile(sampleName))), name };
   await act(async () => services.shareReceiver.deliverShare({ type: 'files', files: [file] }));
 }
 
@@ -44,7 +44,7 @@ it('stores a file under a generated name, whatever the sender calls it', async (
   const services = await renderApp();
   await shareSample(services, 'Sunset.jpg', '../../records.pdf');
   await findControl('Print 1 sheet');
-  expect(await services.fileStorage.listFiles('assets')).toEqual([
+  expect(await act(() => services.fileStorage.listFiles('assets'))).toEqual([
     expect.stringMatching(/^assets\/\w+\.jpg$/),
   ]);
 });

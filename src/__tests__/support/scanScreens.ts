@@ -31,10 +31,11 @@ export async function takePhoto(
   subject: 'page' | 'noPage' = 'noPage',
 ): Promise<void> {
   await findControl('Torch');
-  const photo =
+  const photo = await act(() =>
     subject === 'page'
-      ? await createSampleFile('Lease on desk.jpg')
-      : await createPhoto({ color: [200, 40, 40] });
+      ? createSampleFile('Lease on desk.jpg')
+      : createPhoto({ color: [200, 40, 40] }),
+  );
   services.camera.queuePhotos([photo]);
   await pressControl('Take photo');
 }

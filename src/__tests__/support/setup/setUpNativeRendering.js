@@ -32,6 +32,10 @@ function findUnsupportedClassNames() {
   );
 }
 
+// Testing Library's own hook yields before it unmounts, so pending file work or a timer would update
+// the app outside act(). This hook is registered first.
+afterEach(() => require('@testing-library/react-native/pure').cleanup());
+
 afterEach(() => {
   const classNames = findUnsupportedClassNames();
   classNames.forEach(className => reportedClassNames.add(className));
