@@ -7,7 +7,14 @@ import type {
 } from '@/services/BillingService';
 import type { Clock } from '@/services/Clock';
 
-export const BILLING_OUTCOMES = ['success', 'cancel', 'declined', 'offline', 'slow'] as const;
+export const BILLING_OUTCOMES = [
+  'success',
+  'cancel',
+  'declined',
+  'offline',
+  'slow',
+  'unresponsive',
+] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export interface Subscription {
@@ -33,7 +40,10 @@ const PLANS: Plan[] = [
   { id: 'yearly', price: '£19.99' },
 ];
 
-/** A store with a scripted outcome. `offline` fails every call; `slow` delays purchase and restore. */
+/**
+ * A store with a scripted outcome. `offline` fails every call, `unresponsive` answers none, and `slow`
+ * delays purchase and restore.
+ */
 export class FakeBilling implements BillingService {
   state: FakeBillingState = { outcome: 'success', subscription: null };
   openManageCount = 0;
@@ -86,6 +96,7 @@ export class FakeBilling implements BillingService {
   }
 
   private connect(): Promise<void> {
+    if (this.state.outcome === 'unresponsive') return new Promise(() => undefined);
     return this.state.outcome === 'offline'
       ? Promise.reject(new Error('The store is unreachable.'))
       : Promise.resolve();

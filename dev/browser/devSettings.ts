@@ -15,6 +15,8 @@ export interface DevSettings {
   /** `cycle` shows the next sample page after each capture. */
   cameraScene: 'cycle' | ImageSampleName;
   storageSpace: 'available' | 'full';
+  /** `locked` fails the listing of records, which is the first read of a launch. */
+  database: 'readable' | 'locked';
   /** Delays every resize and PDF rasterisation, to show loading states. */
   imagingDelayMs: number;
   clockOffsetDays: number;
@@ -28,6 +30,7 @@ const DEFAULT_SETTINGS: DevSettings = {
   cameraHardware: 'working',
   cameraScene: 'cycle',
   storageSpace: 'available',
+  database: 'readable',
   imagingDelayMs: 0,
   clockOffsetDays: 0,
 };

@@ -21,6 +21,15 @@ export async function openPrintDialog(
   return app.system.readPrintJob();
 }
 
+/** Taps Print and closes the dialog with the button named `answer`. */
+export async function printAndAnswer(
+  app: AppDriver,
+  answer: 'Print' | 'Cancel' | 'Printer error',
+): Promise<void> {
+  await app.tap(/^Print \d/);
+  await app.system.closeWith(answer);
+}
+
 /** Goes from Home through one completed print and back. */
 export async function printOnePhoto(app: AppDriver): Promise<void> {
   await openPhotos(app, 'Sunset.jpg');

@@ -1,10 +1,16 @@
 import * as idb from 'idb-keyval';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 import { assertValueFits } from '../../shared/storageRules';
+import { devSettings } from '../devSettings';
 import { assertFreeSpace, RECORD_DATABASE } from './databases';
 
 export const browserKeyValueStorage: KeyValueStorage = {
-  getAllKeys: () => idb.keys<string>(RECORD_DATABASE),
+  async getAllKeys() {
+    if (devSettings.getState().database === 'locked') {
+      throw new Error('The database dev setting is "locked".');
+    }
+    return idb.keys<string>(RECORD_DATABASE);
+  },
 
   async getMany(keys) {
     const values = await idb.getMany<string | undefined>(keys, RECORD_DATABASE);

@@ -102,6 +102,7 @@ export function DeviceSection({
     <fieldset>
       <legend>Device</legend>
       <SettingField label="Storage" settingKey="storageSpace" options={['available', 'full']} />
+      <SettingField label="Database" settingKey="database" options={['readable', 'locked']} />
       <SettingField
         label="Imaging delay (ms)"
         settingKey="imagingDelayMs"

@@ -1,14 +1,9 @@
-import type { AppDriver } from '../../../e2e/support/AppDriver';
+import { openDocuments, printAndAnswer } from '../../../e2e/support/printSteps';
 import { readSampleBytes } from '../../node/createSampleFile';
 import type { Scenario } from '../Scenario';
 
 const LONG_NAME =
   'Residential tenancy agreement with all schedules and the inventory, final signed copy.pdf';
-
-async function printAndAnswer(app: AppDriver, answer: string): Promise<void> {
-  await app.tap(/^Print \d/);
-  await app.system.closeWith(answer);
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -35,6 +30,7 @@ export const scenarios: Scenario[] = [
       await app.waitForText('Recent');
     },
     'preview-document': async app => {
+      await app.getText(/^Sent/).waitFor({ state: 'hidden' });
       await app.tap('Documents');
       await app.system.pickFiles({
         name: LONG_NAME,
@@ -108,6 +104,27 @@ export const scenarios: Scenario[] = [
       await app.tap('Photos');
       await app.system.pickSamples('Sunset.jpg', 'Night.jpg');
       await app.waitForText('Opening your photos');
+    },
+  },
+  {
+    'preview-loading': async app => {
+      await openDocuments(app, 'Lease agreement.pdf');
+      await app.device.updateSettings({ imagingDelayMs: 60_000 });
+      await app.tap('4');
+      await app.tap('Black & white');
+    },
+    'preview-two-sided': async app => {
+      await app.device.updateSettings({ imagingDelayMs: 0 });
+      await app.tap('Colour');
+      await app.tap(/^More options/);
+      await app.tap('Two-sided');
+      await app.waitForText('Sheet 1 of 1 · Front');
+    },
+    'preview-storage-full': async app => {
+      await app.device.updateSettings({ storageSpace: 'full' });
+      await app.tap('Landscape');
+      await app.tap('Print 1 sheet');
+      await app.waitForText('Your device is out of storage');
     },
   },
 ];

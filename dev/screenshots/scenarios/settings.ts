@@ -1,12 +1,17 @@
+import { openPhotos, printOnePhoto } from '../../../e2e/support/printSteps';
 import type { Scenario } from '../Scenario';
 
 export const scenarios: Scenario[] = [
   {
-    'history-empty': app => app.tap(/History/),
     'settings-free': app => app.tap(/Settings/),
     'settings-help': app => app.tap('Can’t find your printer?'),
-    'paywall-unavailable': async app => {
+    'paywall-loading': async app => {
       await app.tap('Back');
+      await app.device.updateSettings({ billingOutcome: 'unresponsive' });
+      await app.tap('Go Premium');
+    },
+    'paywall-unavailable': async app => {
+      await app.tap('Close');
       await app.device.updateSettings({ billingOutcome: 'offline' });
       await app.tap('Go Premium');
     },
@@ -25,5 +30,15 @@ export const scenarios: Scenario[] = [
       await app.getText('Premium is on').waitFor({ state: 'hidden' });
       await app.tap(/Home/);
     },
+  },
+  {
+    'home-limit-reached': async app => {
+      await printOnePhoto(app);
+      await printOnePhoto(app);
+      await app.getText(/^Sent/).waitFor({ state: 'hidden' });
+    },
+    'preview-limit-reached': app => openPhotos(app, 'Night.jpg'),
+    'paywall-limit-reached': app => app.tap('Print 1 sheet'),
+    'paywall-nothing-to-restore': app => app.tap('Restore'),
   },
 ];
