@@ -17,6 +17,8 @@ export interface DevControls {
   setAppState(state: 'active' | 'background'): void;
   /** Deletes the app's records and files. Reload the page afterwards. */
   eraseData(): Promise<void>;
+  /** Deletes the files and keeps the records. Reload the page afterwards. */
+  eraseFiles(): Promise<void>;
 }
 
 declare global {
@@ -35,6 +37,7 @@ export function createDevControls({ shareReceiver }: BrowserServices): DevContro
     shareText: text => shareReceiver.deliverShare({ type: 'text', text }),
     setCameraFile,
     setAppState,
+    eraseFiles: () => clear(FILE_DATABASE),
     async eraseData() {
       await Promise.all([clear(RECORD_DATABASE), clear(FILE_DATABASE)]);
     },

@@ -16,7 +16,7 @@ export interface DevSettings {
   cameraScene: 'cycle' | ImageSampleName;
   storageSpace: 'available' | 'full';
   /** `locked` fails the listing of records, which is the first read of a launch. */
-  database: 'readable' | 'locked';
+  database: 'readable' | 'locked' | 'damaged';
   /** Delays every resize and PDF rasterisation, to show loading states. */
   imagingDelayMs: number;
   clockOffsetDays: number;

@@ -4,15 +4,23 @@ import { assertValueFits } from '../../shared/storageRules';
 import { devSettings } from '../devSettings';
 import { assertFreeSpace, RECORD_DATABASE } from './databases';
 
+function assertUnlocked(): void {
+  if (devSettings.getState().database === 'locked') {
+    throw new Error('The database dev setting is "locked".');
+  }
+}
+
 export const browserKeyValueStorage: KeyValueStorage = {
   async getAllKeys() {
-    if (devSettings.getState().database === 'locked') {
-      throw new Error('The database dev setting is "locked".');
-    }
+    assertUnlocked();
     return idb.keys<string>(RECORD_DATABASE);
   },
 
   async getMany(keys) {
+    assertUnlocked();
+    if (devSettings.getState().database === 'damaged') {
+      return Object.fromEntries(keys.map(key => [key, '{']));
+    }
     const values = await idb.getMany<string | undefined>(keys, RECORD_DATABASE);
     return Object.fromEntries(keys.map((key, index) => [key, values[index] ?? null]));
   },

@@ -102,7 +102,11 @@ export function DeviceSection({
     <fieldset>
       <legend>Device</legend>
       <SettingField label="Storage" settingKey="storageSpace" options={['available', 'full']} />
-      <SettingField label="Database" settingKey="database" options={['readable', 'locked']} />
+      <SettingField
+        label="Database"
+        settingKey="database"
+        options={['readable', 'locked', 'damaged']}
+      />
       <SettingField
         label="Imaging delay (ms)"
         settingKey="imagingDelayMs"

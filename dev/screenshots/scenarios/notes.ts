@@ -53,7 +53,12 @@ const writing: Scenario = {
   },
   'notes-search': app => app.page.getByRole('searchbox').fill('bins'),
   'notes-search-no-match': app => app.page.getByRole('searchbox').fill('receipt'),
+  'notes-search-error': async app => {
+    await app.device.updateSettings({ database: 'locked' });
+    await app.page.getByRole('searchbox').fill('lemon');
+  },
   'notes-delete': async app => {
+    await app.device.updateSettings({ database: 'readable' });
     await app.tap('Clear search');
     await app.tap('Actions for For the dog sitter');
     await app.tap('Delete note');
