@@ -25,7 +25,7 @@ export async function buildPrintFile(
   const layout = await loadLayout(services, content, task);
   const path = await writeLayoutFile(
     services,
-    { content, layout, getPlacementImage: item => getPrintImage(services, item, color, task) },
+    { content, layout, getPageImage: placement => getPrintImage(services, placement, color, task) },
     task,
   );
   const { pageCount, sheetCount, orientation } = layout;

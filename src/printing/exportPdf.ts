@@ -38,7 +38,7 @@ export async function exportPdf(
     content.pageChoices.filter(choice => !choice.isIncluded).map(choice => choice.assetId),
   );
 
-  const getPlacementImage = (placement: PagePlacement): Promise<PageImage | undefined> => {
+  const getPageImage = (placement: PagePlacement): Promise<PageImage | undefined> => {
     const { asset } = placement.page;
     if (asset.kind === 'scanPage') return compressScanPage(services, placement.page, color, task);
     // PDF pages can share resources, so a vector page could carry an excluded page's content.
@@ -47,7 +47,7 @@ export async function exportPdf(
       : getPrintImage(services, placement, color, task);
   };
 
-  const path = await writeLayoutFile(services, { content, layout, getPlacementImage }, task);
+  const path = await writeLayoutFile(services, { content, layout, getPageImage }, task);
   return { path, fileName: createExportFileName(content.title) };
 }
 

@@ -11,7 +11,7 @@ import { getNotePageSize } from './sheetCells';
 
 export type SourcePageServices = Pick<Services, 'fileStorage' | 'fontProvider' | 'locale' | 'skia'>;
 
-/** Assets are immutable, so an option change or Print reads no index and paginates no note twice. */
+/** Assets are immutable, so an option change or Print reuses their pages. */
 const pageCache = new WeakMap<Asset, { optionsKey: string; pages: SourcePage[] }>();
 
 /** Returns the pages of `assets` in order. Only a note's pages depend on `options`. */

@@ -1,13 +1,13 @@
 import type { FileStorage, StoragePath } from '@/services/FileStorage';
-import type { PrintPage } from '../pages';
 import type { PdfIndex } from '../pdfImport/pdfIndex';
 import type { PageImage } from '../renderPageImage';
+import type { PagePlacement } from '../sheetLayout';
 import type { Layer } from './finishDocument';
 import type { PdfFileWriter } from './PdfFileWriter';
 import type { XObject } from './writeSide';
 
 /** Resolves undefined for a page of a PDF that stays vector. */
-export type GetPageImage = (page: PrintPage) => Promise<PageImage | undefined>;
+export type GetPageImage = (placement: PagePlacement) => Promise<PageImage | undefined>;
 
 const UNIT_SQUARE = { width: 1, height: 1 };
 
@@ -26,11 +26,11 @@ export class PageEmbedder {
     private readonly getPageImage: GetPageImage,
   ) {}
 
-  async embedPage(page: PrintPage): Promise<XObject> {
-    const image = await this.getPageImage(page);
+  async embedPage(placement: PagePlacement): Promise<XObject> {
+    const image = await this.getPageImage(placement);
     if (image) return this.images.get(image.path) ?? this.embedImage(image);
 
-    const { asset, pageIndex } = page;
+    const { asset, pageIndex } = placement.page;
     const index = this.indexes.get(asset.id);
     if (!index) throw new Error(`getPageImage gave no image for an asset of type ${asset.mime}.`);
     if (!this.appendedAssetIds.has(asset.id)) {

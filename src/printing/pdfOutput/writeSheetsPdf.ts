@@ -33,12 +33,12 @@ export async function writeSheetsPdf(
     let embeddedPageCount = 0;
     for (const side of layout.sides) {
       const xObjects = [];
-      for (const { page } of side.placements) {
+      for (const placement of side.placements) {
         task.reportProgress({
           label: `Preparing page ${embeddedPageCount + 1} of ${printPages.length}`,
           fraction: embeddedPageCount / printPages.length,
         });
-        xObjects.push(await embedder.embedPage(page));
+        xObjects.push(await embedder.embedPage(placement));
         embeddedPageCount++;
       }
       sides.push(writeSide(writer, side, xObjects, layout.paperSize));

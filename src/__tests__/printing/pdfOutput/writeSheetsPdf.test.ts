@@ -169,7 +169,7 @@ describe('several PDFs', () => {
 test('each cross-reference holds the offset of its object', async () => {
   const pages = await importPages(await createRedPdf(2), QUADRANTS_PDF, await createRedPdf(1));
   const imageProvider = await createImageProvider();
-  const getPageImage: GetPageImage = async page =>
+  const getPageImage: GetPageImage = async ({ page }) =>
     page === pages[2] ? imageProvider(page) : undefined;
   const output = toBinaryString(
     await writeSheets(layoutSheets(pages, createOptions()), { getPageImage }),
