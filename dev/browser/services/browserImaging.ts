@@ -1,3 +1,4 @@
+import { limitLongEdge } from '@/imaging/resampling';
 import type { ImageResizer, PixelSize, ResizeRequest } from '@/services/ImageResizer';
 import type { PdfRasterizer } from '@/services/PdfRasterizer';
 import { devSettings } from '../devSettings';
@@ -33,9 +34,8 @@ async function writeCanvas(
 }
 
 function drawScaled(bitmap: ImageBitmap, maxLongEdgePx: number): OffscreenCanvas {
-  const scale = Math.min(1, maxLongEdgePx / Math.max(bitmap.width, bitmap.height));
-  const scaleEdge = (edgePx: number): number => Math.max(1, Math.round(edgePx * scale));
-  const canvas = new OffscreenCanvas(scaleEdge(bitmap.width), scaleEdge(bitmap.height));
+  const { widthPx, heightPx } = limitLongEdge(bitmap, maxLongEdgePx);
+  const canvas = new OffscreenCanvas(widthPx, heightPx);
   const context = canvas.getContext('2d')!;
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);

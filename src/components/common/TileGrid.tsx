@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clampValue } from '@/core/geometry';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 const SCREEN_PADDING = 16;
@@ -29,7 +30,7 @@ function useColumns(preferredWidth: number): { columnCount: number; tileWidth: n
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const rowWidth = width - insets.left - insets.right - 2 * SCREEN_PADDING + TILE_GAP;
-  const tileScale = Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE);
+  const tileScale = clampValue(fontScale, 1, MAX_TILE_SCALE);
   const countColumns = (tileWidth: number): number => rowWidth / (tileWidth * tileScale + TILE_GAP);
   const columnCount = Math.max(
     1,
